@@ -18,6 +18,7 @@ export const VALIDATION_ERROR_CODES = [
   'note_too_long',
   'label_too_long',
   'deductions_exceed_gross',
+  'withholdings_exceed_gross',
   'too_many_rate_sets',
   'too_many_deductions',
   'invalid_date',

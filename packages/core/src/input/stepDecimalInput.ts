@@ -1,0 +1,24 @@
+import Big from 'big.js';
+import { DECIMAL_RULES } from '../decimalRules';
+import { tryParseDecimalInput } from './parseDecimalInput';
+
+export type SteppedDecimalKind = 'hours' | 'multiplier';
+
+/** Returns the next valid value above or below `input`. An off-step input snaps in `direction`. */
+export function stepDecimalInput(
+  input: string,
+  kind: SteppedDecimalKind,
+  direction: 1 | -1,
+): string {
+  const { min, max, step } = DECIMAL_RULES[kind];
+  const stepSize = step?.size ?? 1;
+  const value =
+    tryParseDecimalInput(input, kind) ?? tryParseDecimalInput(input, 'stubHours') ?? min;
+  const nextValue = new Big(value)
+    .div(stepSize)
+    .round(0, direction > 0 ? Big.roundDown : Big.roundUp)
+    .plus(direction)
+    .times(stepSize);
+  if (nextValue.lt(min)) return String(min);
+  return nextValue.gt(max) ? String(max) : nextValue.toFixed();
+}
