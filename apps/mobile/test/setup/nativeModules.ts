@@ -1,0 +1,32 @@
+import { setUpTests } from 'react-native-reanimated';
+
+process.env.EXPO_PUBLIC_API_URL = 'https://api.kilowage.invalid';
+
+setUpTests();
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => require('./sqliteConnection').openSqliteConnection(),
+}));
+
+// FlashList's own jestSetup replaces the component with an export that does not exist.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ ...measureViewport(), height: 72 }),
+  };
+});
