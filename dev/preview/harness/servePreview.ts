@@ -11,8 +11,8 @@ import sirv from 'sirv';
 export const API_PATH = '/api';
 
 export interface PreviewServer {
-  url: string;
-  close(): Promise<void>;
+  baseUrl: string;
+  stopServer(): Promise<void>;
 }
 
 /** Serves the output of `exportPreview` on a free loopback port. */
@@ -32,8 +32,8 @@ export async function servePreview(
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    close: async () => {
+    baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    stopServer: async () => {
       server.close().closeAllConnections();
       await once(server, 'close');
     },

@@ -37,7 +37,6 @@ async function printDocument({ fileName, html }: HtmlDocument): Promise<void> {
     title: fileName,
     srcdoc: appendPageStyle(html),
   });
-  frame.sandbox.add('allow-modals', 'allow-same-origin');
   await new Promise((resolve) => {
     frame.addEventListener('load', resolve);
     document.body.append(frame);
