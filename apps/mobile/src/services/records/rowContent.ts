@@ -1,0 +1,17 @@
+import isDeepEqual from 'fast-deep-equal';
+
+function omitId(source: object): object {
+  return { ...source, id: undefined };
+}
+
+function omitRowIds(data: object | null): object | null {
+  if (data === null) return null;
+  const extras =
+    'extras' in data && Array.isArray(data.extras) ? data.extras.map(omitId) : undefined;
+  return { ...omitId(data), extras };
+}
+
+/** Compares two versions of a row, ignoring the UUIDs of the row and its extras. */
+export function hasSameContent(left: object | null, right: object | null): boolean {
+  return isDeepEqual(omitRowIds(left), omitRowIds(right));
+}

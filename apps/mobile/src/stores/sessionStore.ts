@@ -1,0 +1,139 @@
+import type { AuthResponse, Credentials, PasswordResetRequest } from '@kilowage/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createAccountApi } from '../services/api/accountApi';
+import type { SessionEndReason } from '../services/api/authenticatedClient';
+import { createPublicApi } from '../services/api/publicApi';
+import { createSessionStorage, type StoredSession } from '../services/api/sessionStorage';
+import { finishPendingWipes, wipeAccount } from '../services/database/accountWipe';
+import type { Database } from '../services/database/database';
+import { createUserDatabase } from '../services/database/userDatabase';
+import type { PlatformServices } from '../services/platform/types';
+import { openAccount, type Account } from './account';
+
+export interface SignOutNotice {
+  reason: SessionEndReason | 'storageFailure' | 'passwordReset';
+  email?: string;
+}
+
+export interface SessionState {
+  account: Account | null;
+  /** Why Sign in is showing, when the worker did not sign out. */
+  signOutNotice: SignOutNotice | null;
+  /** Resumes the stored sign-in session without using the network. */
+  restoreSession(): Promise<void>;
+  signUp(credentials: Credentials): Promise<void>;
+  signIn(credentials: Credentials): Promise<void>;
+  resetPassword(request: PasswordResetRequest): Promise<void>;
+  /** Local rows and unsynced changes stay on the phone for their user. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  /** Stops syncing and aborts open requests. The stored session is kept. */
+  closeAccount(): void;
+}
+
+export function createSessionStore(
+  services: PlatformServices,
+  database: Database,
+): StoreApi<SessionState> {
+  const publicApi = createPublicApi(services.http);
+  const sessionStorage = createSessionStorage(services.tokenStorage);
+  let sessionController = new AbortController();
+
+  return createStore<SessionState>((set, get) => {
+    async function endSession(userId: string, reason: SessionEndReason): Promise<void> {
+      const email = reason === 'expired' ? get().account?.email : undefined;
+      sessionController.abort();
+      try {
+        if (reason === 'accountDeleted') await wipeAccount(database, userId);
+        await sessionStorage.clearSession();
+      } catch {
+        // The server refuses the remaining tokens, so the next start ends this session again.
+      }
+      set({ account: null, signOutNotice: { reason, email } });
+    }
+
+    async function openSession({ userId, tokens: initialTokens }: StoredSession): Promise<void> {
+      sessionController.abort();
+      sessionController = new AbortController();
+      const { signal } = sessionController;
+      let tokens = initialTokens;
+      const api = createAccountApi(services.http, {
+        signal,
+        getTokens: () => tokens,
+        // A refresh token is used only once stored: its predecessor is valid until then.
+        async saveTokens(refreshedTokens) {
+          if (signal.aborted) return;
+          await sessionStorage.writeSession({ userId, tokens: refreshedTokens });
+          tokens = refreshedTokens;
+        },
+        onSessionEnd(reason) {
+          if (!signal.aborted) void endSession(userId, reason);
+        },
+      });
+      const userDatabase = createUserDatabase(database, userId);
+      const account = await openAccount({ userId, services, api, signal, database: userDatabase });
+      // The iOS keychain survives a reinstall, but the database does not.
+      if (!account) await sessionStorage.clearSession();
+      set({ account, signOutNotice: null });
+    }
+
+    async function startSession({
+      user,
+      accessToken,
+      refreshToken,
+      serverTime,
+    }: AuthResponse): Promise<void> {
+      const serverOffsetMs = Date.parse(serverTime) - services.clock.getTime();
+      // The server may have been restored from a backup, so everything is exchanged again.
+      await createUserDatabase(database, user.id).write(async ({ account, queue }) => {
+        await account.resetAccount(user.email, serverOffsetMs);
+        await queue.enqueueAllRows();
+        await queue.clearRejections();
+      });
+      const session = { userId: user.id, tokens: { accessToken, refreshToken } };
+      await sessionStorage.writeSession(session);
+      await openSession(session);
+    }
+
+    return {
+      account: null,
+      signOutNotice: null,
+
+      async restoreSession() {
+        await finishPendingWipes(database);
+        const session = await sessionStorage.readSession().catch(() => {
+          set({ signOutNotice: { reason: 'storageFailure' } });
+        });
+        if (session) await openSession(session);
+      },
+
+      signUp: async (credentials) => startSession(await publicApi.signUp(credentials)),
+      signIn: async (credentials) => startSession(await publicApi.logIn(credentials)),
+
+      async resetPassword(request) {
+        await publicApi.resetPassword(request);
+        set({ signOutNotice: { reason: 'passwordReset', email: request.email } });
+      },
+
+      async signOut() {
+        const { account } = get();
+        if (account && account.syncStore.getState().status !== 'offline') {
+          // Revocation is best effort: a worker can sign out without a connection.
+          await account.api.logOut().catch(() => undefined);
+        }
+        await sessionStorage.clearSession();
+        sessionController.abort();
+        set({ account: null, signOutNotice: null });
+      },
+
+      async deleteAccount() {
+        const { account } = get();
+        if (!account) return;
+        await account.api.deleteAccount();
+        await endSession(account.userId, 'accountDeleted');
+      },
+
+      closeAccount: () => sessionController.abort(),
+    };
+  });
+}
