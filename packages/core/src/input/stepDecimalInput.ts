@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { DECIMAL_RULES } from '../decimalRules';
-import { tryParseDecimalInput } from './parseDecimalInput';
+import { parseNumberText } from './parseNumberText';
 
 export type SteppedDecimalKind = 'hours' | 'multiplier';
 
@@ -12,9 +12,8 @@ export function stepDecimalInput(
 ): string {
   const { min, max, step } = DECIMAL_RULES[kind];
   const stepSize = step?.size ?? 1;
-  const value =
-    tryParseDecimalInput(input, kind) ?? tryParseDecimalInput(input, 'stubHours') ?? min;
-  const nextValue = new Big(value)
+  const value = parseNumberText(input, kind);
+  const nextValue = new Big(typeof value === 'string' ? min : value)
     .div(stepSize)
     .round(0, direction > 0 ? Big.roundDown : Big.roundUp)
     .plus(direction)
