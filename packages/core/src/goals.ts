@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { DateRange } from './dates';
 import { HOUR_STEP } from './limits';
-import { ZERO } from './money';
+import { roundToCents, ZERO } from './money';
 import type { PayableDay } from './pay/dayPay';
 import { estimatePeriod, type PayEstimate } from './pay/estimate';
 import { getHourlyRate } from './pay/rates';
@@ -30,7 +30,8 @@ export function calculateGoalProgress(
   const { type } = goal;
   const target = new Big(goal.target);
   const { ot1, ot2 } = estimate.hoursByKind;
-  const achieved = type === 'gross' ? estimate.gross : new Big(ot1 + ot2);
+  // The target is in cents, so it is compared with gross as displayed.
+  const achieved = type === 'gross' ? roundToCents(estimate.gross) : new Big(ot1 + ot2);
   const isReached = achieved.gte(target);
   return {
     type,
