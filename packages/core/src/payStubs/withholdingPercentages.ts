@@ -14,11 +14,12 @@ export function areWithholdingsWithinGross(stub: StubWithholdings): boolean {
   return sumDecimals(WITHHOLDING_KINDS.map((kind) => stub[kind] ?? 0)).lte(stub.grossEarnings);
 }
 
-/** Converts each withholding that is not null. `stub.grossEarnings` must be above 0. */
+/** Converts each withholding that is not null. The result is empty when `grossEarnings` is 0. */
 export function calculateWithholdingPercentages(
   stub: StubWithholdings,
 ): Partial<WithholdingPercentages> {
   const percentages: Partial<WithholdingPercentages> = {};
+  if (new Big(stub.grossEarnings).eq(0)) return percentages;
   for (const kind of WITHHOLDING_KINDS) {
     const amount = stub[kind];
     if (amount === null) continue;
