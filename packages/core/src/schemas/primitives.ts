@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { addDays, isDateInRange, type DateRange } from '../dates';
 import { findDecimalRuleError, type DecimalKind } from '../decimalRules';
 import { MAX_DATE, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH, MIN_DATE } from '../limits';
 import type { ValidationErrorCode } from './validationErrors';
@@ -31,13 +32,20 @@ export function createHoursSchema(kind: 'hours' | 'stubHours'): z.ZodNumber {
 
 export const idSchema = z.guid();
 
-/** A date on which a day can be logged. */
-export const calendarDateSchema = z.iso
-  .date(createIssueParams('invalid_date'))
-  .refine((date) => date >= MIN_DATE && date <= MAX_DATE, createIssueParams('date_out_of_range'));
+function createDateSchema(range: DateRange): z.ZodISODate {
+  return z.iso
+    .date(createIssueParams('invalid_date'))
+    .refine((date) => isDateInRange(date, range), createIssueParams('date_out_of_range'));
+}
 
-/** The first and last pay periods extend beyond the range of `calendarDateSchema`. */
-export const periodBoundarySchema = z.iso.date(createIssueParams('invalid_date'));
+/** A date on which a day can be logged. */
+export const calendarDateSchema = createDateSchema({ start: MIN_DATE, end: MAX_DATE });
+
+/** A biweekly period extends up to 13 days beyond the range of `calendarDateSchema`. */
+export const periodBoundarySchema = createDateSchema({
+  start: addDays(MIN_DATE, -13),
+  end: addDays(MAX_DATE, 13),
+});
 
 /** Fixed-width UTC, so that string order is chronological order. */
 export const timestampSchema = z.iso
