@@ -54,12 +54,17 @@ export default defineConfig(
   globalIgnores(['**/{dist,.expo,coverage,test-results}/', 'apps/mobile/{android,ios}/']),
   expoConfig,
   {
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/ignore': ['node_modules'],
+      // Resolves a workspace imported by package name to its directory, which the zones match.
+      'import/resolver': { node: { preserveSymlinks: false } },
+    },
     rules: {
       'import/no-cycle': 'error',
       'import/no-restricted-paths': createBoundaryRule(workspaceZones),
     },
   },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescriptEslint.configs.recommended],

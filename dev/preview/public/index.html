@@ -44,6 +44,7 @@
 
       #tab-notice h1 {
         font-size: 20px;
+        text-wrap: balance;
       }
 
       /* A phone-sized frame in desktop windows. Touch devices keep their full width. */

@@ -1,8 +1,19 @@
+import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { openSqliteConnection as mockOpenConnection } from './sqliteConnection';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.kilowage.invalid';
 
 setUpTests();
+
+// The preset reports version 1000.0, for which React Navigation selects a deprecated API.
+const { major, minor } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
+
+// The date picker requires its Android modules on import. Its own `jest` helpers drive the dialog.
+for (const pickerName of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  NativeModules[`RNC${pickerName}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -17,7 +28,7 @@ jest.mock(
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => require('./sqliteConnection').openSqliteConnection(),
+  openDatabaseAsync: async () => mockOpenConnection(),
 }));
 
 // FlashList's own jestSetup replaces the component with an export that does not exist.
