@@ -45,8 +45,10 @@ export async function createServer(config: ServerConfig): Promise<FastifyInstanc
     exposedHeaders: ['Retry-After'],
     maxAge: PREFLIGHT_MAX_AGE_SECONDS,
   });
-  server.addHook('onRequest', async (_request, reply) => {
+  server.addHook('onSend', async (_request, reply) => {
     reply.header('Cache-Control', 'no-store');
+    // Shutdown closes idle connections once; a busy one would stay open and block it.
+    if (!server.server.listening) reply.header('Connection', 'close');
   });
   await registerOpenApi(server);
 

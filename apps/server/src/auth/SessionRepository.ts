@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, notExists } from 'drizzle-orm';
 import { runTransaction, type Database, type Transaction } from '../database/connection';
 import { refreshTokens, sessions, users } from '../database/schema';
 import { REFRESH_TOKEN_LIFETIME_MS } from '../limits';
@@ -31,6 +31,16 @@ async function issueRefreshToken(
   return { session, refreshToken };
 }
 
+async function deleteExpiredSessions(transaction: Transaction, userId: string): Promise<void> {
+  const unexpiredTokens = transaction
+    .select()
+    .from(refreshTokens)
+    .where(and(eq(refreshTokens.sessionId, sessions.id), gt(refreshTokens.expiresAt, new Date())));
+  await transaction
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), notExists(unexpiredTokens)));
+}
+
 /** A session is revoked by deleting its row. */
 export class SessionRepository {
   constructor(private readonly database: Database) {}
@@ -44,6 +54,7 @@ export class SessionRepository {
         .where(matchVerifiedUser(user))
         .for('share');
       if (!lockedUser) return undefined;
+      await deleteExpiredSessions(transaction, user.id);
       const sessionId = randomUUID();
       await transaction.insert(sessions).values({ id: sessionId, userId: user.id });
       return issueRefreshToken(transaction, { userId: user.id, sessionId }, null);
