@@ -4,13 +4,14 @@ import type { HttpConfig } from '../platform/types';
 import { ApiError, normalizeHttpError } from './apiError';
 
 export function createHttpClient(
-  { baseUrl, timeoutMs }: HttpConfig,
+  { baseUrl, timeoutMs, adapter }: HttpConfig,
   signal?: AbortSignal,
 ): AxiosInstance {
   return createAxios({
     baseURL: baseUrl,
     timeout: timeoutMs,
     transitional: { clarifyTimeoutError: true },
+    adapter,
     signal,
   });
 }

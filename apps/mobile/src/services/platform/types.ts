@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@kilowage/core';
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
 /** Holds one secret: the serialized tokens of the current sign-in session. Any call can reject. */
@@ -72,6 +73,8 @@ export interface Clock {
 export interface HttpConfig {
   baseUrl: string;
   timeoutMs: number;
+  /** The transport. Defaults to the one that axios selects for the platform. */
+  adapter?: AxiosAdapter;
 }
 
 /** Everything that the app takes from the device. Each entry point builds its own. */
