@@ -44,16 +44,26 @@ export async function openAccount(options: AccountOptions): Promise<Account | nu
   const profile = await database.read(({ records }) => records.findProfile());
   const recordStore = createRecordStore(database, { profile, preferences: record.preferences });
   const syncStore = createSyncStore(database);
-  const { invalidateRecords } = recordStore.getState();
   const { reloadSummary } = syncStore.getState();
   await reloadSummary();
+
+  let hasReloadFailed = false;
+  async function reloadRecords(): Promise<void> {
+    try {
+      await recordStore.getState().invalidateRecords();
+      hasReloadFailed = false;
+    } catch (error) {
+      hasReloadFailed = true;
+      throw error;
+    }
+  }
 
   const { requestSync } = startSyncEngine({
     ...options,
     onActivity: syncStore.setState,
     // The profile is published before lastPulledAt, which would otherwise open Onboarding.
     async onDatabaseChange(hasChangedRows) {
-      if (hasChangedRows || !recordStore.getState().profile) await invalidateRecords();
+      if (hasChangedRows || hasReloadFailed) await reloadRecords();
       await reloadSummary();
     },
   });
@@ -66,8 +76,8 @@ export async function openAccount(options: AccountOptions): Promise<Account | nu
       return applyLocalEdits(repositories, services, edits);
     });
     if (changedRowCount === 0) return;
-    await invalidateRecords().catch(reportStorageFailure);
-    void reloadSummary().catch(reportStorageFailure);
+    await reloadRecords().catch(reportStorageFailure);
+    await reloadSummary().catch(reportStorageFailure);
     void requestSync();
   }
 

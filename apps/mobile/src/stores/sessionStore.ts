@@ -24,7 +24,7 @@ export interface SessionState {
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   resetPassword(request: PasswordResetRequest): Promise<void>;
-  /** Local rows and unsynced changes stay on the phone for their user. */
+  /** Pushes first. Local rows and changes that remain unsynced stay on the phone for their user. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
   /** Stops syncing and aborts open requests. The stored session is kept. */
@@ -38,10 +38,14 @@ export function createSessionStore(
   const publicApi = createPublicApi(services.http);
   const sessionStorage = createSessionStorage(services.tokenStorage);
   let sessionController = new AbortController();
+  /** Set once the current sign-in session has begun to end. */
+  let endReason: SessionEndReason | 'signedOut' | undefined;
 
   return createStore<SessionState>((set, get) => {
     async function endSession(userId: string, reason: SessionEndReason): Promise<void> {
       const email = reason === 'expired' ? get().account?.email : undefined;
+      const isOwnRevocation = reason === 'expired' && endReason === 'signedOut';
+      endReason = reason;
       sessionController.abort();
       try {
         if (reason === 'accountDeleted') await wipeAccount(database, userId);
@@ -49,12 +53,13 @@ export function createSessionStore(
       } catch {
         // The server refuses the remaining tokens, so the next start ends this session again.
       }
-      set({ account: null, signOutNotice: { reason, email } });
+      set({ account: null, signOutNotice: isOwnRevocation ? null : { reason, email } });
     }
 
     async function openSession({ userId, tokens: initialTokens }: StoredSession): Promise<void> {
       sessionController.abort();
       sessionController = new AbortController();
+      endReason = undefined;
       const { signal } = sessionController;
       let tokens = initialTokens;
       const api = createAccountApi(services.http, {
@@ -63,8 +68,10 @@ export function createSessionStore(
         // A refresh token is used only once stored: its predecessor is valid until then.
         async saveTokens(refreshedTokens) {
           if (signal.aborted) return;
-          await sessionStorage.writeSession({ userId, tokens: refreshedTokens });
-          tokens = refreshedTokens;
+          tokens = await sessionStorage.updateSession({ userId, tokens: refreshedTokens }).then(
+            () => refreshedTokens,
+            () => ({ ...tokens, accessToken: refreshedTokens.accessToken }),
+          );
         },
         onSessionEnd(reason) {
           if (!signal.aborted) void endSession(userId, reason);
@@ -72,8 +79,10 @@ export function createSessionStore(
       });
       const userDatabase = createUserDatabase(database, userId);
       const account = await openAccount({ userId, services, api, signal, database: userDatabase });
+      if (signal.aborted) return;
       // The iOS keychain survives a reinstall, but the database does not.
-      if (!account) await sessionStorage.clearSession();
+      // If clearing fails, the next start repeats it.
+      if (!account) await sessionStorage.clearSession().catch(() => undefined);
       set({ account, signOutNotice: null });
     }
 
@@ -117,11 +126,17 @@ export function createSessionStore(
 
       async signOut() {
         const { account } = get();
-        if (account && account.syncStore.getState().status !== 'offline') {
+        if (!account) return;
+        const { syncStore } = account;
+        if (syncStore.getState().pendingCount > 0) await account.syncNow();
+        if (get().account !== account) return;
+        await sessionStorage.clearSession();
+        endReason = 'signedOut';
+        if (syncStore.getState().status !== 'offline') {
           // Revocation is best effort: a worker can sign out without a connection.
           await account.api.logOut().catch(() => undefined);
         }
-        await sessionStorage.clearSession();
+        if (get().account !== account) return;
         sessionController.abort();
         set({ account: null, signOutNotice: null });
       },
@@ -129,7 +144,13 @@ export function createSessionStore(
       async deleteAccount() {
         const { account } = get();
         if (!account) return;
-        await account.api.deleteAccount();
+        try {
+          await account.api.deleteAccount();
+        } catch (error) {
+          // A concurrent sync that receives account_deleted aborts this request.
+          if (endReason === 'accountDeleted') return;
+          throw error;
+        }
         await endSession(account.userId, 'accountDeleted');
       },
 

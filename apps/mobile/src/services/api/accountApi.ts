@@ -26,7 +26,11 @@ export function createAccountApi(config: HttpConfig, session: ApiSession): Accou
   return {
     pullChanges: (since) =>
       parseResponse(pullResponseSchema, http.get('/sync', { params: { since } })),
-    pushChanges: (changes) => parseResponse(pushResponseSchema, http.post('/sync', { changes })),
+    pushChanges: (changes) =>
+      parseResponse(
+        pushResponseSchema.refine(({ results }) => results.length === changes.length),
+        http.post('/sync', { changes }),
+      ),
     changePassword: (request) => expectNoContent(http.post('/auth/password', request)),
     createRecoveryCode: (password) =>
       parseResponse(recoveryCodeResponseSchema, http.post('/auth/recovery-code', { password })),

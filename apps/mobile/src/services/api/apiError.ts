@@ -23,6 +23,9 @@ function classifyFailure({ response, code }: AxiosError): ApiFailure {
     const retryAfterMs = (Number(response.headers['retry-after']) || 0) * 1000;
     return { kind: 'rateLimited', isRetryable: true, retryAfterMs };
   }
+  // A proxy's body limit can be lower than the API's.
+  if (response.status === 413)
+    return { kind: 'refused', isRetryable: false, code: 'payload_too_large' };
   // A 4xx without the API's error body comes from a proxy or a captive portal.
   const body = apiErrorSchema.safeParse(response.data);
   return body.success && response.status < 500

@@ -9,19 +9,34 @@ export type StoredSession = z.infer<typeof storedSessionSchema>;
 export interface SessionStorage {
   readSession(): Promise<StoredSession | null>;
   writeSession(session: StoredSession): Promise<void>;
+  /** Does nothing after `clearSession`, so that a late refresh cannot undo a sign-out. */
+  updateSession(session: StoredSession): Promise<void>;
   clearSession(): Promise<void>;
 }
 
 export function createSessionStorage(storage: TokenStorage): SessionStorage {
-  // A refresh in progress must not write its tokens after a sign-out has cleared them.
   const mutex = new Mutex();
+  let isCleared = false;
+
+  async function writeTokens(session: StoredSession): Promise<void> {
+    await storage.writeTokens(JSON.stringify(session));
+    isCleared = false;
+  }
+
   return {
     async readSession() {
       const json = await mutex.runExclusive(() => storage.readTokens());
       return json === null ? null : storedSessionSchema.parse(JSON.parse(json));
     },
-    writeSession: (session) =>
-      mutex.runExclusive(() => storage.writeTokens(JSON.stringify(session))),
-    clearSession: () => mutex.runExclusive(() => storage.clearTokens()),
+    writeSession: (session) => mutex.runExclusive(() => writeTokens(session)),
+    updateSession: (session) =>
+      mutex.runExclusive(async () => {
+        if (!isCleared) await writeTokens(session);
+      }),
+    clearSession: () =>
+      mutex.runExclusive(async () => {
+        await storage.clearTokens();
+        isCleared = true;
+      }),
   };
 }

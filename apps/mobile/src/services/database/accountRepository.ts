@@ -20,7 +20,7 @@ export interface AccountRecord {
 
 export interface AccountRepository {
   findAccount(): Promise<AccountRecord | null>;
-  /** Creates the account's row, or resets its sync position. */
+  /** Creates the account's row, or resets its sync position and cancels a pending wipe. */
   resetAccount(email: string, serverOffsetMs: number): Promise<void>;
   /** A null `lastPulledAt` keeps the stored one. */
   saveSyncPosition(
@@ -50,7 +50,7 @@ export function createAccountRepository(sql: SqlConnection, userId: string): Acc
       await sql.runAsync(
         `INSERT INTO accounts (user_id, email, server_offset_ms) VALUES (?, ?, ?)
          ON CONFLICT DO UPDATE SET email = excluded.email, server_offset_ms = excluded.server_offset_ms,
-           cursor = NULL, last_pulled_at = NULL`,
+           cursor = NULL, last_pulled_at = NULL, is_wipe_pending = 0`,
         [userId, email, String(serverOffsetMs)],
       );
     },

@@ -58,8 +58,9 @@ export async function applyMigrations(
   }
   for (const [index, migration] of migrations.entries()) {
     if (index < appliedCount) continue;
-    await connection.withTransactionAsync(() =>
-      connection.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`),
-    );
+    await connection.withTransactionAsync(async () => {
+      await connection.execAsync(migration);
+      await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate, DayLog, DayLogData } from '@kilowage/core';
 import type { LocalEdit } from '../sync/applyLocalEdits';
 import type { EditPlan } from './editPlan';
+import { hasSameData } from './rowContent';
 import { createDayEdit, toDayLogData } from './rowEdits';
 
 export interface DaySaveRequest {
@@ -25,7 +26,10 @@ export function planDaySave({ day, openedDay, repeatDates = [] }: DaySaveRequest
   return async ({ records, generateUuid }) => {
     const isMoved = openedDay !== null && openedDay.date !== day.date;
     const expectedData = openedDay && !isMoved ? toDayLogData(openedDay) : null;
-    const edits: LocalEdit[] = [{ ...createDayEdit(day), expectedData }];
+    // An unchanged form must not replace a version that arrived while it was open.
+    const edits: LocalEdit[] = hasSameData(day, openedDay)
+      ? []
+      : [{ ...createDayEdit(day), expectedData }];
     if (isMoved) edits.push(createDayTombstone(openedDay));
 
     for (const date of repeatDates) {

@@ -11,7 +11,12 @@ function omitRowIds(data: object | null): object | null {
   return { ...omitId(data), extras };
 }
 
+/** Compares two versions of a row as they are stored: an undefined field equals an absent one. */
+export function hasSameData(left: object | null, right: object | null): boolean {
+  return isDeepEqual(JSON.parse(JSON.stringify(left)), JSON.parse(JSON.stringify(right)));
+}
+
 /** Compares two versions of a row, ignoring the UUIDs of the row and its extras. */
 export function hasSameContent(left: object | null, right: object | null): boolean {
-  return isDeepEqual(omitRowIds(left), omitRowIds(right));
+  return hasSameData(omitRowIds(left), omitRowIds(right));
 }

@@ -1,12 +1,13 @@
 import { changeSchema, type Change, type EntityName } from '@kilowage/core';
-import isDeepEqual from 'fast-deep-equal';
 import type { EditHistory, QueueEntry } from '../database/changeQueue';
 import type { Conflict } from '../database/conflictRepository';
 import { formatRowId } from '../database/rowCodec';
 import type { StoredRow } from '../database/rowRepository';
 import type { Repositories } from '../database/userDatabase';
 import type { PlatformServices } from '../platform/types';
-import { hasSameContent } from '../records/rowContent';
+import { hasSameContent, hasSameData } from '../records/rowContent';
+import { mergeUnknownFields } from '../records/unknownFields';
+import { calculateUpdatedAt, DEFAULT_VALUE_TIME_MS } from './editTimestamp';
 
 export interface LocalEdit {
   entity: EntityName;
@@ -34,7 +35,8 @@ function isUnseenVersion(storedData: object | null, { data, expectedData }: Loca
 
 /**
  * Validates and versions `edits`, and writes each row with its queue entry.
- * Call it inside a transaction. Returns the number of rows that changed.
+ * The last edit of a key wins. Call it inside a transaction.
+ * Returns the number of rows that changed.
  */
 export async function applyLocalEdits(
   { account, rows, queue, conflicts }: Repositories,
@@ -47,22 +49,19 @@ export async function applyLocalEdits(
   const entries: QueueEntry[] = [];
   const unseenVersions: Conflict[] = [];
 
-  for (const edit of edits) {
+  for (const [rowId, edit] of new Map(edits.map((edit) => [formatRowId(edit), edit]))) {
     const { entity, key, data, isDefault } = edit;
-    const storedRow = storedRows.get(formatRowId(edit));
-    const earliestTimeMs = storedRow ? Date.parse(storedRow.change.updatedAt) + 1 : 0;
-    const updatedAt = new Date(
-      Math.max(isDefault ? 0 : serverTimeMs, earliestTimeMs),
-    ).toISOString();
+    const storedRow = storedRows.get(rowId);
+    const editTimeMs = isDefault ? DEFAULT_VALUE_TIME_MS : serverTimeMs;
     const change = changeSchema.parse({
       entity,
       key,
-      updatedAt,
+      updatedAt: calculateUpdatedAt(editTimeMs, storedRow?.change),
       changeId: generateUuid(),
       deleted: data === null,
-      data,
+      data: mergeUnknownFields(entity, storedRow?.change.data, data),
     });
-    if (storedRow && isDeepEqual(storedRow.change.data, change.data)) continue;
+    if (storedRow && hasSameData(storedRow.change.data, change.data)) continue;
 
     changes.push(change);
     entries.push({ entity, key, editHistory: isDefault ? null : extendEditHistory(storedRow) });

@@ -4,6 +4,7 @@ import type { Conflict } from '../database/conflictRepository';
 import { formatRowId } from '../database/rowCodec';
 import type { Repositories } from '../database/userDatabase';
 import { hasSameContent } from '../records/rowContent';
+import { isDefaultVersion } from './editTimestamp';
 
 function isConcurrentVersion(
   { baseVersion, ownChangeIds }: EditHistory,
@@ -46,7 +47,7 @@ export async function applyRemoteChanges(
         editHistory: { ...editHistory, baseVersion: { updatedAt, changeId } },
       });
     }
-    if (!hasSameContent(local.data, remote.data)) {
+    if (!isDefaultVersion(remote) && !hasSameContent(local.data, remote.data)) {
       losers.push(
         resolution === 'incoming' ? { ...local, origin: 'local' } : { ...remote, origin: 'remote' },
       );

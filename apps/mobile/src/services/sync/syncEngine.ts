@@ -36,22 +36,30 @@ const OFFLINE_ACTIVITY: Partial<SyncActivity> = {
 
 /** Syncs on connection, on foreground and on request, one run at a time. */
 export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
-  const { api, database, services, signal, onActivity, onDatabaseChange } = options;
+  const { api, database, services, signal, onDatabaseChange } = options;
   let isConnected: boolean | undefined;
   let isRunRequested = false;
   let activeLoop: Promise<void> | null = null;
   let failureCount = 0;
+  let lastFailure: ApiFailure | null = null;
   let cancelRetry: Unsubscribe | undefined;
+
+  function reportActivity(activity: Partial<SyncActivity>): void {
+    if (activity.failure !== undefined) lastFailure = activity.failure;
+    options.onActivity(activity);
+  }
 
   async function transferChanges(): Promise<void> {
     let transferredCount = 0;
-    onActivity({ status: 'syncing', transferredCount });
+    reportActivity({ status: 'syncing', transferredCount });
     for (const runPhase of [pullChanges, pushChanges]) {
       let changedRowCount = 0;
       const onProgress: SyncContext['onProgress'] = (progress) => {
         changedRowCount += progress.changedRowCount;
         transferredCount += progress.transferredCount;
-        onActivity({ transferredCount, failure: null });
+        // A response disproves only an offline failure; any other can recur later in the run.
+        const failure = lastFailure?.kind === 'offline' ? null : lastFailure;
+        reportActivity({ transferredCount, failure });
       };
       try {
         await runPhase({ api, database, clock: services.clock, onProgress });
@@ -63,9 +71,9 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   function handleFailure(error: unknown): void {
     if (signal.aborted) return;
-    if (isConnected === false) return onActivity(OFFLINE_ACTIVITY);
+    if (isConnected === false) return reportActivity(OFFLINE_ACTIVITY);
     const failure = error instanceof ApiError ? error.failure : null;
-    onActivity({ status: failure?.kind === 'offline' ? 'offline' : 'error', failure });
+    reportActivity({ status: failure?.kind === 'offline' ? 'offline' : 'error', failure });
     if (failure?.isRetryable === false) return;
     failureCount += 1;
     const minDelayMs = failure?.kind === 'rateLimited' ? failure.retryAfterMs : 0;
@@ -77,10 +85,10 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   async function runOnce(): Promise<void> {
     cancelRetry?.();
-    if (isConnected === false) return onActivity(OFFLINE_ACTIVITY);
+    if (isConnected === false) return reportActivity(OFFLINE_ACTIVITY);
     await transferChanges().then(() => {
       failureCount = 0;
-      onActivity(isConnected === false ? OFFLINE_ACTIVITY : { status: 'idle', failure: null });
+      reportActivity(isConnected === false ? OFFLINE_ACTIVITY : { status: 'idle', failure: null });
     }, handleFailure);
   }
 
@@ -98,13 +106,14 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     return (activeLoop ??= runLoop());
   }
 
+  if (signal.aborted) return { requestSync };
   const subscriptions = [
     services.lifecycle.subscribeToForeground(() => void requestSync()),
     services.connectivity.subscribe((isNowConnected) => {
       if (isNowConnected === isConnected) return;
       isConnected = isNowConnected;
       if (isConnected) void requestSync();
-      else onActivity(OFFLINE_ACTIVITY);
+      else reportActivity(OFFLINE_ACTIVITY);
     }),
   ];
   signal.addEventListener('abort', () => {
