@@ -71,6 +71,7 @@ export function createFakeApi({ clock = createTestClock(), pageSize = 500 } = {}
     clock,
     /** Every request attempted, in order. */
     requests: [] as FakeRequest[],
+    listRequests: (route: string) => api.requests.filter((request) => request.route === route),
     /** A real delay. At or above the request timeout, requests time out without waiting. */
     latencyMs: 0,
     isOffline: false,
