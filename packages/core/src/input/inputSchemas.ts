@@ -36,3 +36,25 @@ export function createOptionalTextInputSchema(
     .pipe(schema)
     .transform((text) => text || null);
 }
+
+/** Builds a transform that parses `valueField` with the schema that its sibling fields select. */
+export function createDependentInputParser<
+  Field extends string,
+  Values extends Record<Field, string>,
+>(
+  valueField: Field,
+  getSchema: (values: Values) => z.ZodType<DecimalString, string>,
+): (values: Values, context: z.RefinementCtx) => Values {
+  return (values, context) => {
+    const { data, error } = getSchema(values).safeParse(values[valueField]);
+    for (const { message } of error?.issues ?? []) {
+      context.issues.push({
+        code: 'custom',
+        message,
+        path: [valueField],
+        input: values[valueField],
+      });
+    }
+    return { ...values, [valueField]: data };
+  };
+}

@@ -14,7 +14,7 @@ import {
 
 export const PROFILE_KEY = 'profile';
 
-const MAX_STUB_DAY_COUNT = 31;
+export const MAX_STUB_DAY_COUNT = 31;
 
 export function formatPayStubKey({ start, end }: DateRange): string {
   return `${start}/${end}`;

@@ -45,13 +45,12 @@ export function createAccountRepository(sql: SqlConnection, userId: string): Acc
         : null;
     },
 
-    // serverOffsetMs is bound as text: expo-sqlite's web build binds integers as 32 bits.
     async resetAccount(email, serverOffsetMs) {
       await sql.runAsync(
         `INSERT INTO accounts (user_id, email, server_offset_ms) VALUES (?, ?, ?)
          ON CONFLICT DO UPDATE SET email = excluded.email, server_offset_ms = excluded.server_offset_ms,
            cursor = NULL, last_pulled_at = NULL, is_wipe_pending = 0`,
-        [userId, email, String(serverOffsetMs)],
+        [userId, email, serverOffsetMs],
       );
     },
 
@@ -59,7 +58,7 @@ export function createAccountRepository(sql: SqlConnection, userId: string): Acc
       await sql.runAsync(
         `UPDATE accounts SET cursor = ?, last_pulled_at = coalesce(?, last_pulled_at), server_offset_ms = ?
          WHERE user_id = ?`,
-        [cursor, lastPulledAt, String(serverOffsetMs), userId],
+        [cursor, lastPulledAt, serverOffsetMs, userId],
       );
     },
 

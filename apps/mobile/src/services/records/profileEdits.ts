@@ -14,7 +14,7 @@ import type { RecordReader } from '../database/recordReader';
 import type { EditPlan } from './editPlan';
 import { createDayEdit, createGoalEdit, createProfileEdit } from './rowEdits';
 
-async function getProfile(records: RecordReader): Promise<PayProfile> {
+export async function getProfile(records: RecordReader): Promise<PayProfile> {
   const profile = await records.findProfile();
   if (!profile) throw new Error('The payProfile row does not exist');
   return profile;

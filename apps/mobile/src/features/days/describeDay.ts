@@ -1,0 +1,44 @@
+import {
+  calculateDayGross,
+  formatCurrency,
+  formatDecimal,
+  HOUR_KINDS,
+  type DayLogData,
+  type Extra,
+  type HourKind,
+  type HoursByKind,
+} from '@kilowage/core';
+import type { Translate } from '../../locales/messages';
+import { formatMiles, joinDetails } from '../../locales/units';
+
+const MAX_NAMED_EXTRAS = 2;
+
+/** One label such as `1.5 OT1` for each kind that has hours. */
+export function listHourLabels(
+  t: Translate,
+  hours: HoursByKind,
+): { kind: HourKind; label: string }[] {
+  return HOUR_KINDS.filter((kind) => hours[`${kind}Hours`] > 0).map((kind) => ({
+    kind,
+    label: `${formatDecimal(hours[`${kind}Hours`])} ${t(`hourKindsShort.${kind}`)}`,
+  }));
+}
+
+export function describeExtras(t: Translate, extras: readonly Extra[]): string {
+  if (extras.length > MAX_NAMED_EXTRAS) return t('common.extraCount', { count: extras.length });
+  return extras
+    .map(({ type, miles, label }) =>
+      type === 'mileage' ? formatMiles(miles ?? 0) : (label ?? t(`extraTypes.${type}`)),
+    )
+    .join(', ');
+}
+
+/** Summarizes a day in one line. */
+export function describeDay(t: Translate, day: DayLogData): string {
+  return joinDetails([
+    ...listHourLabels(t, day).map(({ label }) => label),
+    describeExtras(t, day.extras),
+    formatCurrency(calculateDayGross(day)),
+    day.note,
+  ]);
+}

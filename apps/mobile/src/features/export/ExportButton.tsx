@@ -1,0 +1,3 @@
+export function ExportButton(_: { scope: unknown }): null {
+  return null;
+}

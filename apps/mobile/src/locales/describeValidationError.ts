@@ -1,0 +1,34 @@
+import {
+  DECIMAL_RULES,
+  formatDecimal,
+  MAX_EXTRAS_PER_DAY,
+  MAX_HOURS_PER_DAY,
+  MAX_LABEL_LENGTH,
+  MAX_NAMED_DEDUCTIONS,
+  MAX_NOTE_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MAX_RATE_SETS,
+  MIN_PASSWORD_LENGTH,
+  parseValidationMessage,
+  type ValidationErrorCode,
+} from '@kilowage/core';
+import type { Translate } from './messages';
+
+const LIMITS: Partial<Record<ValidationErrorCode, number>> = {
+  day_total_too_high: MAX_HOURS_PER_DAY,
+  too_many_extras: MAX_EXTRAS_PER_DAY,
+  note_too_long: MAX_NOTE_LENGTH,
+  label_too_long: MAX_LABEL_LENGTH,
+  too_many_rate_sets: MAX_RATE_SETS,
+  too_many_deductions: MAX_NAMED_DEDUCTIONS,
+  password_too_short: MIN_PASSWORD_LENGTH,
+  password_too_long: MAX_PASSWORD_LENGTH,
+};
+
+/** Translates the message of a core schema issue. */
+export function describeValidationError(t: Translate, issueMessage: string): string {
+  const { code, decimalKind } = parseValidationMessage(issueMessage);
+  if (!decimalKind) return t(`validation.${code}`, { limit: LIMITS[code] ?? 0 });
+  const { min, max, decimalPlaces } = DECIMAL_RULES[decimalKind];
+  return t(`validation.${code}`, { min, max: formatDecimal(max), count: decimalPlaces });
+}

@@ -1,0 +1,8 @@
+import { account } from './account';
+import { days } from './days';
+import { general } from './general';
+import { pay } from './pay';
+import { profile } from './profile';
+import { settings } from './settings';
+
+export const en = { ...general, ...pay, ...days, ...profile, ...account, ...settings };

@@ -1,0 +1,87 @@
+import {
+  applyDeductionSettings,
+  areDeductionsEqual,
+  MIN_DATE,
+  type CalendarDate,
+  type DeductionSettings,
+} from '@kilowage/core';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { ErrorText } from '../../components/ErrorText';
+import { FormScreen } from '../../features/forms/FormScreen';
+import { DeductionFields } from '../../features/profile/DeductionFields';
+import { useDeductionsForm } from '../../features/profile/deductionsForm';
+import { useAccount, useCurrentPeriod, useProfile } from '../../hooks/storeContexts';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDateLabels } from '../../hooks/useDateLabels';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useProfileUpdate } from '../../hooks/useProfileUpdate';
+import { useLocale } from '../../locales/LocaleContext';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function DeductionsScreen({ route }: ScreenProps<'Deductions'>): ReactElement {
+  const { t } = useLocale();
+  const { formatDay } = useDateLabels();
+  const { readRecords } = useAccount();
+  const profile = useProfile();
+  const updateProfile = useProfileUpdate();
+  const periodStart = useCurrentPeriod().start;
+  const form = useDeductionsForm(profile);
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const [pendingSettings, setPendingSettings] = useState<DeductionSettings | null>(null);
+
+  async function applySettings(
+    settings: DeductionSettings,
+    effectiveFrom: CalendarDate,
+  ): Promise<void> {
+    await updateProfile((storedProfile) =>
+      applyDeductionSettings(storedProfile, settings, effectiveFrom),
+    );
+    setPendingSettings(null);
+    guard.leaveScreen();
+  }
+
+  const applyAction = useAsyncAction(applySettings);
+  const saveAction = useAsyncAction(
+    form.handleSubmit(async (settings) => {
+      if (areDeductionsEqual(profile, settings)) return guard.leaveScreen();
+      const earlierDays = await readRecords((records) => records.listDaysBefore(periodStart, 1));
+      return earlierDays.length > 0
+        ? setPendingSettings(settings)
+        : applySettings(settings, MIN_DATE);
+    }),
+  );
+
+  return (
+    <FormScreen title={t('pay.deductions')} guard={guard} saveAction={saveAction}>
+      <DeductionFields form={form} stub={route.params?.stub} />
+      {pendingSettings && (
+        <Dialog
+          icon="calendar"
+          tone="goal"
+          title={t('deductions.scopeTitle')}
+          message={t('deductions.scopeMessage', { date: formatDay(periodStart) })}
+          onCancel={() => setPendingSettings(null)}
+        >
+          <ErrorText message={applyAction.errorMessage} />
+          <Button
+            label={t('deductions.scopeCurrent')}
+            onPress={() => applyAction.runAction(pendingSettings, periodStart)}
+          />
+          <Button
+            variant="secondary"
+            label={t('deductions.scopeAll')}
+            onPress={() => applyAction.runAction(pendingSettings, MIN_DATE)}
+          />
+          <Button
+            variant="link"
+            tone="neutral"
+            label={t('common.cancel')}
+            onPress={() => setPendingSettings(null)}
+          />
+        </Dialog>
+      )}
+    </FormScreen>
+  );
+}
