@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -69,6 +70,12 @@ export function Screen({
       {Boolean(footer) && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View style={[{ paddingBottom: bottomInset }, !isFooterPlain && footerSurface]}>
+            {isFooterPlain && (
+              <LinearGradient
+                colors={[`${theme.background}00`, theme.background]}
+                style={styles.footerFade}
+              />
+            )}
             <View
               style={[styles.gutters, styles.footer]}
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -88,5 +95,13 @@ const styles = StyleSheet.create({
   list: { ...contentWidthStyle, flex: 1 },
   scrollView: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
+  footerFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -spacing.lg,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: { gap: spacing.sm, paddingVertical: spacing.md },
 });

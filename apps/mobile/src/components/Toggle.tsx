@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { fixedColors } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
-import { radius, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { radius, spacing, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnimatedNumber } from './useAnimatedNumber';
@@ -49,7 +49,13 @@ export function Toggle({ label, caption, value, onChange }: ToggleProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET_SIZE,
+    gap: 2,
+    paddingVertical: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   track: { width: 50, padding: 2, borderRadius: radius.round },
   thumb: { width: 26, height: 26, borderRadius: radius.round, backgroundColor: fixedColors.onFill },
 });

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Column } from '../components/Layout';
 import { LoadState } from '../components/LoadState';
+import { Logo } from '../components/Logo';
 import { Screen } from '../components/Screen';
 import { useAppStores } from '../hooks/storeContexts';
 import { FONT_ASSETS } from '../theme/typography';
@@ -28,7 +29,14 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => todayStore.getState().trackToday(), [todayStore]);
   useEffect(() => sessionStore.getState().closeAccount, [sessionStore]);
 
-  if (status !== 'error') return status === 'ready' && children;
+  if (status === 'ready') return children;
+  if (status === 'loading') {
+    return (
+      <Column flex align="center" justify="center">
+        <Logo size={88} />
+      </Column>
+    );
+  }
   return (
     <Screen>
       <Column flex justify="center">

@@ -25,12 +25,11 @@ export function listHourLabels(
 }
 
 export function describeExtras(t: Translate, extras: readonly Extra[]): string {
-  if (extras.length > MAX_NAMED_EXTRAS) return t('common.extraCount', { count: extras.length });
-  return extras
-    .map(({ type, miles, label }) =>
-      type === 'mileage' ? formatMiles(miles ?? 0) : (label ?? t(`extraTypes.${type}`)),
-    )
-    .join(', ');
+  const names = extras.map(({ type, miles, label }) =>
+    type === 'mileage' ? formatMiles(miles ?? 0) : (label ?? t(`extraTypes.${type}`)),
+  );
+  const isListable = names.length <= MAX_NAMED_EXTRAS && new Set(names).size === names.length;
+  return isListable ? names.join(', ') : t('common.extraCount', { count: extras.length });
 }
 
 /** Summarizes a day in one line. */

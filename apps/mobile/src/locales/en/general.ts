@@ -41,7 +41,7 @@ export const general = {
     weekdayShort: 'ddd',
     rangeStart: 'MMM D',
     rangeEnd: 'D',
-    time: 'h:mm A',
+    time: 'h:mm\u00A0A',
   },
   tabs: { Dashboard: 'Dashboard', Log: 'Log', History: 'History', Settings: 'Settings' },
   discard: {

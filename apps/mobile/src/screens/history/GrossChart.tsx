@@ -1,5 +1,5 @@
 import { formatCurrency, getYear, type PeriodSummary, type YearSummary } from '@kilowage/core';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Caption } from '../../components/Caption';
 import { Card } from '../../components/Card';
@@ -48,6 +48,10 @@ export function GrossChart({
       period: formatRange(period, getYear(period.end)),
       amount: formatCurrency(yearEstimate.gross),
     });
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: width - viewportWidth, animated: false });
+  }, [width, viewportWidth]);
 
   function renderDateLabel({ period }: PeriodSummary, index: number): ReactElement | null {
     if ((periods.length - 1 - index) % labelInterval !== 0) return null;
@@ -100,7 +104,6 @@ export function GrossChart({
           onLayout={({ nativeEvent }) =>
             setViewportWidth(nativeEvent.layout.width || viewportWidth)
           }
-          onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
         >
           <View style={{ width, height: PLOT_HEIGHT + LABEL_HEIGHT }}>
             <View aria-hidden>
