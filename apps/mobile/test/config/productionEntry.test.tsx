@@ -1,10 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
+// Loaded outside the test, so that transforming the app does not count towards the test timeout.
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../index');
+
 test('the production entry renders the Sign in screen', async () => {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index');
-  const [, getRootComponent] = registerComponent.mock.calls.find(([appKey]) => appKey === 'main');
+  // Expo first registers a fallback under the same key.
+  const [, getRootComponent] = registerComponent.mock.calls.findLast(([key]) => key === 'main');
   const Root = getRootComponent();
 
   render(<Root />);

@@ -1,9 +1,11 @@
+import { configure } from '@testing-library/react-native';
 import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { openSqliteConnection as mockOpenConnection } from './sqliteConnection';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.kilowage.invalid';
 
+configure({ asyncUtilTimeout: 15_000 });
 setUpTests();
 
 // The preset reports version 1000.0, for which React Navigation selects a deprecated API.
