@@ -3,6 +3,7 @@ import { days } from './days';
 import { general } from './general';
 import { pay } from './pay';
 import { profile } from './profile';
+import { records } from './records';
 import { settings } from './settings';
 
-export const en = { ...general, ...pay, ...days, ...profile, ...account, ...settings };
+export const en = { ...general, ...pay, ...days, ...profile, ...account, ...settings, ...records };

@@ -1,0 +1,46 @@
+import { filterDifferingLines } from '@kilowage/core';
+import type { Locale } from '../../../locales/createLocale';
+import { html, type Html, type HtmlContent } from '../../../services/export/html';
+import type { CheckedStub } from '../../../services/records/recordQueries';
+import { describeStubLine, describeStubResult } from '../../payStubs/describeStub';
+import { renderTable } from './renderTable';
+
+export function renderStub({ t, formatRange }: Locale, { period, comparison }: CheckedStub): Html {
+  const { tone, title, message } = describeStubResult(t, comparison);
+  const { payLines, hoursLines, withholdingLines, netLines } = comparison;
+  const table = renderTable({
+    columns: [
+      { header: t('sync.payStubRow', { period: formatRange(period) }) },
+      { header: t('payStub.logged'), className: 'number' },
+      { header: t('payStub.onStub'), className: 'number' },
+      { header: t('exportColumns.difference'), className: 'number' },
+    ],
+    rows: [...payLines, ...hoursLines, ...withholdingLines, ...netLines].map((line) => {
+      const { label, logged, paid, result, isEstimate } = describeStubLine(t, line);
+      const isDiscrepancy = !isEstimate && line.status !== 'matches';
+      return [label, logged, paid, isDiscrepancy ? html`<strong>${result}</strong>` : result];
+    }),
+  });
+  return html`<section>
+    <header>
+      <h2 class="nowrap ${tone}">${title}</h2>
+      <p>${message}</p>
+    </header>
+    ${table}
+  </section>`;
+}
+
+function hasDiscrepancy({ comparison }: CheckedStub): boolean {
+  return filterDifferingLines([...comparison.payLines, ...comparison.hoursLines]).length > 0;
+}
+
+/** Counts the stubs whose pay and hours match the log, and shows the others in full. */
+export function renderYearStubs(locale: Locale, stubs: readonly CheckedStub[]): HtmlContent {
+  const differingStubs = stubs.filter(hasDiscrepancy);
+  const count = stubs.length - differingStubs.length;
+  return [
+    count > 0 &&
+      html`<section class="success">${locale.t('statement.matchingStubs', { count })}</section>`,
+    differingStubs.map((stub) => renderStub(locale, stub)),
+  ];
+}

@@ -1,0 +1,60 @@
+import { expect, test, vi } from 'vitest';
+import { createDay, createProfile, TODAY } from '../../../test/support/fixtures';
+import { createDayEdit, createProfileEdit } from '../records/rowEdits';
+import { createBackupFile } from './backupFormat';
+import { readBackup } from './readBackup';
+
+const CREATED_AT = '2026-11-19T12:00:00.000Z';
+const profileRow = createProfileEdit(createProfile());
+const dayRow = createDayEdit(createDay());
+const serializeRows = (rows) => createBackupFile(rows, Date.parse(CREATED_AT)).content;
+const validText = serializeRows([profileRow, dayRow]);
+const overrideFields = (fields) => JSON.stringify({ ...JSON.parse(validText), ...fields });
+const readText = (text, sizeBytes = text.length) =>
+  readBackup({ sizeBytes, readText: async () => text });
+
+test('reads the rows that were written', async () => {
+  expect(await readText(validText)).toEqual({ createdAt: CREATED_AT, rows: [profileRow, dayRow] });
+});
+
+test('accepts 50 MB, and rejects a larger file without reading it', async () => {
+  expect((await readText(validText, 50_000_000)).rows).toHaveLength(2);
+  const file = { sizeBytes: 50_000_001, readText: vi.fn() };
+  await expect(readBackup(file)).rejects.toMatchObject({ failure: { kind: 'tooLarge' } });
+  expect(file.readText).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['an empty file', 'notBackup', ''],
+  ['a CSV file', 'notBackup', 'Date,Hours\r\n2026-11-19,8'],
+  ['JSON null', 'notBackup', 'null'],
+  ['another format', 'notBackup', overrideFields({ format: 'timesheet' })],
+  ['version 2 with another shape', 'newerVersion', overrideFields({ version: 2, rows: {} })],
+  ['a truncated file', 'damagedFile', validText.slice(0, -40)],
+  ['a missing version', 'damagedFile', overrideFields({ version: undefined })],
+  ['missing rows', 'damagedFile', overrideFields({ rows: undefined })],
+])('rejects %s as %s', async (_, kind, text) => {
+  await expect(readText(text)).rejects.toMatchObject({ failure: { kind } });
+});
+
+test.each([
+  ['data.ot1Hours', createDayEdit(createDay({ ot1Hours: 1.25 }))],
+  [
+    'data.target',
+    { entity: 'goal', key: TODAY, data: { id: dayRow.data.id, type: 'gross', target: 'x' } },
+  ],
+  ['data', { ...dayRow, data: null }],
+  ['key', { ...dayRow, key: '2026-02-30' }],
+  ['entity', { ...dayRow, entity: 'invoice' }],
+  ['', null],
+])('names the damaged row and its field "%s"', async (fieldPath, row) => {
+  await expect(readText(serializeRows([profileRow, row]))).rejects.toMatchObject({
+    failure: { kind: 'damagedRow', rowNumber: 2, key: row?.key, fieldPath },
+  });
+});
+
+test('rejects two rows with one key', async () => {
+  await expect(readText(serializeRows([dayRow, profileRow, dayRow]))).rejects.toMatchObject({
+    failure: { kind: 'duplicateRow', rowNumber: 3, rowKey: { entity: 'dayLog', key: TODAY } },
+  });
+});
