@@ -6,6 +6,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { createApp, type App } from '../pages/createApp';
 import { createTestAccount, type SeedRow, type TestAccount } from './accounts';
 import { DEFAULT_START_TIME } from './clock';
 import { ConsoleMonitor, type RequestFailure } from './ConsoleMonitor';
@@ -21,6 +22,10 @@ interface Fixtures {
   createAccount: (rows?: SeedRow[]) => Promise<TestAccount>;
   /** Opens a blank page with its own storage, network state and clock. `page` is the first phone. */
   openPhone: (options?: BrowserContextOptions & { startTime?: string }) => Promise<Page>;
+  /** The page objects of the first phone. */
+  app: App;
+  /** Creates an account with `rows`, which include a pay profile, and signs in on the first phone. */
+  startApp: (rows: SeedRow[]) => Promise<App & { account: TestAccount }>;
 }
 
 export { expect };
@@ -57,4 +62,13 @@ export const test = baseTest.extend<Fixtures>({
   page: async ({ openPhone }, provide) => provide(await openPhone()),
 
   context: ({ page }, provide) => provide(page.context()),
+
+  app: ({ page }, provide) => provide(createApp(page)),
+
+  startApp: ({ app, createAccount }, provide) =>
+    provide(async (rows) => {
+      const account = await createAccount(rows);
+      await app.startSession(account);
+      return { ...app, account };
+    }),
 });

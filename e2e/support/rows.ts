@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addDays,
   createDefaultProfile,
   createRateSnapshot,
   PROFILE_KEY,
@@ -7,6 +8,7 @@ import {
   type DayLogData,
   type EntityRow,
   type Extra,
+  type GoalData,
   type PayProfile,
 } from '@kilowage/core';
 import { TODAY } from './clock';
@@ -24,6 +26,15 @@ type DayFields = Partial<Omit<DayLogData, 'extras'>> & { extras?: ExtraFields[] 
 
 export function createProfileRow(fields: Partial<PayProfile> = {}): EntityRow {
   return { entity: 'payProfile', key: PROFILE_KEY, data: { ...DEFAULT_PROFILE, ...fields } };
+}
+
+/** The three base rates at `rate`, for a profile or a snapshot. */
+export function createRates(rate: string) {
+  return createRateSnapshot({ ...DEFAULT_PROFILE, regRate: rate, ot1Rate: rate, ot2Rate: rate });
+}
+
+export function createGoalRow(periodStart: CalendarDate, fields: Omit<GoalData, 'id'>): EntityRow {
+  return { entity: 'goal', key: periodStart, data: { id: randomUUID(), ...fields } };
 }
 
 /** Defaults to 8 Regular hours at the rates of the default profile. */
@@ -51,4 +62,9 @@ export function createDayRow(
       ...fields,
     },
   };
+}
+
+/** The same day on each of the five dates from `monday`. */
+export function createWeekRows(monday: CalendarDate, fields: DayFields = {}): EntityRow[] {
+  return Array.from({ length: 5 }, (_, index) => createDayRow(addDays(monday, index), fields));
 }
