@@ -1,4 +1,4 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { createCommonServices } from './commonServices';
 
@@ -10,6 +10,15 @@ test('reports connectivity once for each change, with an unknown state as connec
   for (const isConnected of [null, true, false, false, true]) emitState({ isConnected });
 
   expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+});
+
+test('refreshes the connectivity state on foreground', () => {
+  createCommonServices().connectivity.subscribe(jest.fn());
+
+  const [, emitStatus] = AppState.addEventListener.mock.lastCall;
+  for (const status of ['background', 'active']) emitStatus(status);
+
+  expect(refresh).toHaveBeenCalledTimes(1);
 });
 
 test('disables the reachability probe', () => {

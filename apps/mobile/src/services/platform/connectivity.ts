@@ -1,16 +1,23 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { appLifecycle } from './appLifecycle';
 import type { Connectivity, Unsubscribe } from './types';
 
 function subscribe(listener: (isConnected: boolean) => void): Unsubscribe {
   let wasConnected: boolean | undefined;
   // NetInfo also reports changes of network type and signal strength.
-  return addEventListener((state) => {
+  const unsubscribeFromState = addEventListener((state) => {
     // An unknown state (null) counts as connected, so that a request is attempted.
     const isConnected = state.isConnected !== false;
     if (isConnected === wasConnected) return;
     wasConnected = isConnected;
     listener(isConnected);
   });
+  // iOS delivers no change to a suspended app, and a stale offline state would stop every sync.
+  const unsubscribeFromForeground = appLifecycle.subscribeToForeground(() => void refresh());
+  return () => {
+    unsubscribeFromState();
+    unsubscribeFromForeground();
+  };
 }
 
 export function createConnectivity(): Connectivity {
