@@ -13,7 +13,9 @@ export function Spinner(): ReactElement {
     <ActivityIndicator
       size="large"
       color={color}
-      aria-label={t('common.loading')}
+      // ActivityIndicator does not map `aria-label` to its native view.
+      accessible
+      accessibilityLabel={t('common.loading')}
       style={{ padding: spacing.xl }}
     />
   );

@@ -8,11 +8,22 @@ interface StatisticProps {
   value: string;
   /** This column's share of its row. */
   widthRatio?: number;
+  /** False inside a button, whose TalkBack label is built only from unfocusable children. */
+  isFocusable?: boolean;
 }
 
-export function Statistic({ label, value, widthRatio = 1 }: StatisticProps): ReactElement {
+export function Statistic({
+  label,
+  value,
+  widthRatio = 1,
+  isFocusable = true,
+}: StatisticProps): ReactElement {
   return (
-    <Column accessible justify="space-between" style={{ flex: widthRatio, alignSelf: 'stretch' }}>
+    <Column
+      accessible={isFocusable}
+      justify="space-between"
+      style={{ flex: widthRatio, alignSelf: 'stretch' }}
+    >
       <Text variant="small" tone="neutral">
         {label}
       </Text>

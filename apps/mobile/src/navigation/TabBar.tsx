@@ -18,6 +18,9 @@ const TAB_ICONS = {
 } as const;
 export type TabName = keyof typeof TAB_ICONS;
 
+/** iOS has no accessibility trait for `tab`, so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useLocale();
   const theme = useTheme();
@@ -47,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             return (
               <Touchable
                 key={key}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={t(`tabs.${tabName}`)}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}

@@ -3,6 +3,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useSyncStore } from '../../hooks/storeContexts';
 import { useLocale } from '../../locales/LocaleContext';
 import { useTheme } from '../../theme/ThemeContext';
@@ -14,6 +15,7 @@ export function OfflineBannerLayout({ children }: { children: ReactNode }): Reac
   const backgroundColor = useTheme().tones.warning.tint;
   const insets = useSafeAreaInsets();
   const isOffline = useSyncStore(({ failure }) => failure?.kind === 'offline');
+  useAnnouncement(isOffline ? t('sync.offlineBanner') : null);
   const contentInsets = useMemo(
     () => (isOffline ? { ...insets, top: 0 } : insets),
     [insets, isOffline],

@@ -26,12 +26,21 @@ export function PeriodTotalsCard({
     >
       <Row gap="xs">
         <Statistic
+          isFocusable={false}
           label={t('pay.hours')}
           value={formatDecimal(estimate.totalHours)}
           widthRatio={0.6}
         />
-        <Statistic label={t('pay.grossShort')} value={formatCurrency(estimate.gross)} />
-        <Statistic label={t('pay.takeHomeShort')} value={formatCurrency(estimate.takeHome)} />
+        <Statistic
+          isFocusable={false}
+          label={t('pay.grossShort')}
+          value={formatCurrency(estimate.gross)}
+        />
+        <Statistic
+          isFocusable={false}
+          label={t('pay.takeHomeShort')}
+          value={formatCurrency(estimate.takeHome)}
+        />
         <Icon name="chevron-forward" size={18} />
       </Row>
     </Card>
