@@ -1,5 +1,4 @@
 import { useLocales } from 'expo-localization';
-import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,6 +8,7 @@ import { createLocale, LANGUAGES, type Language } from '../locales/createLocale'
 import { LocaleContext } from '../locales/LocaleContext';
 import { darkTheme, lightTheme } from '../theme/palette';
 import { ThemeContext } from '../theme/ThemeContext';
+import { SystemAppearance } from './SystemAppearance';
 
 function useDeviceLanguage(): Language {
   const supportedLanguages = useLocales().flatMap(({ languageCode }) =>
@@ -30,7 +30,7 @@ export function PreferenceProviders({ children }: { children: ReactNode }): Reac
     <ThemeContext value={theme}>
       <LocaleContext value={locale}>
         <HapticsEnabledContext value={preferences.isHapticsEnabled}>
-          <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+          <SystemAppearance appearance={preferences.appearance} />
           <View style={{ flex: 1, overflow: 'hidden', backgroundColor: theme.background }}>
             {children}
           </View>

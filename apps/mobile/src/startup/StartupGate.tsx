@@ -1,5 +1,5 @@
 import { loadAsync as loadFontsAsync } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Column } from '../components/Layout';
 import { LoadState } from '../components/LoadState';
@@ -7,6 +7,9 @@ import { Logo } from '../components/Logo';
 import { Screen } from '../components/Screen';
 import { useAppStores } from '../hooks/storeContexts';
 import { FONT_ASSETS } from '../theme/typography';
+
+// It must precede the first render, which would otherwise hide the splash screen.
+void preventAutoHideAsync();
 
 /** Holds the splash screen until the fonts, the preferences and the stored session are loaded. */
 export function StartupGate({ children }: { children: ReactNode }): ReactNode {
