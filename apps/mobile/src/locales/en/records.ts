@@ -13,7 +13,7 @@ export const records = {
     emptyTitle: 'Nothing to export',
     emptyMessage: 'Log a day in %{name} first.',
     failed: "Couldn't make the file. Check this phone's free space and try again.",
-    footnote: 'Files are made on this phone and go only where you send them.',
+    footnote: 'The file goes only where you send it.',
   },
   exportColumns: {
     date: 'Date',
@@ -37,6 +37,7 @@ export const records = {
     continued: '%{title} (continued)',
     total: 'Total',
     subtotal: 'Page total',
+    stubs: 'Pay stubs',
     matchingStubs: {
       one: '1 pay stub matches the log.',
       other: '%{count} pay stubs match the log.',
@@ -45,7 +46,7 @@ export const records = {
   backup: {
     title: 'Backup',
     save: 'Save a backup',
-    saveHint: 'Every day, goal and pay stub, with your pay profile, in one file',
+    saveHint: 'All your records in one file',
     footnote: "A backup isn't locked with a password, so keep it somewhere private.",
   },
   restore: {
@@ -55,8 +56,9 @@ export const records = {
     counts: { new: 'New', identical: 'Identical', different: 'Different' },
     additions: 'Adds %{rows}',
     entityCounts: {
-      goal: { one: '1 goal', other: '%{count} goals' },
-      payStub: { one: '1 pay stub', other: '%{count} pay stubs' },
+      dayLog: { one: '1 day', other: '%{total} days' },
+      goal: { one: '1 goal', other: '%{total} goals' },
+      payStub: { one: '1 pay stub', other: '%{total} pay stubs' },
     },
     winner: 'Where they differ, keep',
     sides: { phone: 'This phone', backup: 'The backup' },

@@ -10,7 +10,7 @@ import { joinDetails } from '../../locales/units';
 import type { RestorePreview } from '../../services/backup/restorePlan';
 
 const ENTITY_COUNT_KEYS: Record<EntityName, MessageKey> = {
-  dayLog: 'common.dayCount',
+  dayLog: 'restore.entityCounts.dayLog',
   goal: 'restore.entityCounts.goal',
   payStub: 'restore.entityCounts.payStub',
   payProfile: 'sync.profileRow',
@@ -20,7 +20,7 @@ function describeRowCounts(t: Translate, rows: readonly EntityRow[]): string {
   return joinDetails(
     Object.entries(ENTITY_COUNT_KEYS).map(([entity, messageKey]) => {
       const count = rows.filter((row) => row.entity === entity).length;
-      return count > 0 && t(messageKey, { count });
+      return count > 0 && t(messageKey, { count, total: formatDecimal(count) });
     }),
   );
 }

@@ -58,3 +58,8 @@ test('rejects two rows with one key', async () => {
     failure: { kind: 'duplicateRow', rowNumber: 3, rowKey: { entity: 'dayLog', key: TODAY } },
   });
 });
+
+test('accepts a createdAt with a UTC offset', async () => {
+  const createdAt = '2026-11-19T06:00:00-06:00';
+  expect(await readText(overrideFields({ createdAt }))).toMatchObject({ createdAt });
+});

@@ -1,4 +1,4 @@
-import { entityRowSchema, timestampSchema, type EntityRow } from '@kilowage/core';
+import { entityRowSchema, type EntityRow } from '@kilowage/core';
 import { z } from 'zod';
 import { formatRowId } from '../database/rowCodec';
 import type { PickedFile } from '../platform/types';
@@ -10,7 +10,10 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 // Checked in this order, because a newer version may change everything but `format` and `version`.
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 const versionSchema = z.object({ version: z.int().positive() });
-const contentSchema = z.object({ createdAt: timestampSchema, rows: z.array(z.unknown()) });
+const contentSchema = z.object({
+  createdAt: z.iso.datetime({ offset: true }),
+  rows: z.array(z.unknown()),
+});
 const keySchema = z.object({ key: z.string().max(40) });
 
 function parseJson(text: string): unknown {

@@ -19,7 +19,7 @@ import { CELL_PADDING, LINE_HEIGHT } from './statementStyle';
 
 export const NON_TAXABLE_MARK = '*';
 /** A low estimate for the details column, to allow for word wrapping. */
-const CHARACTERS_PER_LINE = 48;
+const CHARACTERS_PER_LINE = 42;
 
 function describeExtra(t: Translate, extra: Extra, { mileageRate }: Rates): string {
   const amount = formatCurrency(calculateExtraAmount(extra, mileageRate));

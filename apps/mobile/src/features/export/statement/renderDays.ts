@@ -1,10 +1,10 @@
 import type { DayLog } from '@kilowage/core';
 import type { Locale } from '../../../locales/createLocale';
-import { joinDetails } from '../../../locales/units';
 import { html, type Html } from '../../../services/export/html';
 import { paginateItems } from '../../../services/export/paginateItems';
 import { createDayRow, estimateDayRowHeight, NON_TAXABLE_MARK } from './dayRows';
 import { renderHoursTable } from './renderHoursTable';
+import { renderSectionHeader } from './renderSectionHeader';
 
 /** The height that a page leaves for rows beside its headers and totals, in CSS pixels. */
 const PAGE_ROWS_HEIGHT = 780;
@@ -32,10 +32,7 @@ export function renderDays(
     });
     const hasNonTaxable = pageDays.some(({ extras }) => extras.some(({ taxable }) => !taxable));
     return html`<section class="${(startsNewPage || pageIndex > 0) && 'new-page'}">
-      <header>
-        <h2>${pageIndex > 0 ? t('statement.continued', { title }) : title}</h2>
-        <p class="neutral">${joinDetails([t('common.appName'), t('statement.ownEstimate')])}</p>
-      </header>
+      ${renderSectionHeader(t, pageIndex > 0 ? t('statement.continued', { title }) : title)}
       ${table}
       ${hasNonTaxable && html`<p class="footnote">${NON_TAXABLE_MARK} ${t('pay.nonTaxable')}</p>`}
     </section>`;

@@ -5,8 +5,8 @@ import { html } from '../../../services/export/html';
 import { describeScope } from '../describeScope';
 import { renderDays } from './renderDays';
 import { renderEstimate } from './renderEstimate';
-import { renderMonths } from './renderMonths';
-import { renderStub, renderYearStubs } from './renderStubs';
+import { renderStub } from './renderStubs';
+import { renderYear } from './renderYear';
 import { STATEMENT_STYLE } from './statementStyle';
 
 interface Statement extends ExportRecords {
@@ -15,15 +15,13 @@ interface Statement extends ExportRecords {
 }
 
 /** The self-contained HTML document from which the PDF is printed. */
-export function renderStatement(
-  locale: Locale,
-  { scope, days, stubs, estimate, email, today }: Statement,
-): string {
+export function renderStatement(locale: Locale, statement: Statement): string {
+  const { scope, days, stubs, estimate, email, today } = statement;
   const { t, formatDate, language } = locale;
   const title = describeScope(locale, scope);
   const details =
     'year' in scope
-      ? [renderYearStubs(locale, stubs), renderMonths(locale, days)]
+      ? renderYear(locale, statement)
       : [stubs.map((stub) => renderStub(locale, stub)), renderDays(locale, { title, days })];
   return html`<!DOCTYPE html>
     <html lang="${language}">

@@ -3,6 +3,7 @@ import type { Locale } from '../../../locales/createLocale';
 import { html, type Html, type HtmlContent } from '../../../services/export/html';
 import type { CheckedStub } from '../../../services/records/recordQueries';
 import { describeStubLine, describeStubResult } from '../../payStubs/describeStub';
+import { renderSectionHeader } from './renderSectionHeader';
 import { renderTable } from './renderTable';
 
 export function renderStub({ t, formatRange }: Locale, { period, comparison }: CheckedStub): Html {
@@ -36,11 +37,13 @@ function hasDiscrepancy({ comparison }: CheckedStub): boolean {
 
 /** Counts the stubs whose pay and hours match the log, and shows the others in full. */
 export function renderYearStubs(locale: Locale, stubs: readonly CheckedStub[]): HtmlContent {
+  if (stubs.length === 0) return null;
+  const { t } = locale;
   const differingStubs = stubs.filter(hasDiscrepancy);
   const count = stubs.length - differingStubs.length;
-  return [
-    count > 0 &&
-      html`<section class="success">${locale.t('statement.matchingStubs', { count })}</section>`,
-    differingStubs.map((stub) => renderStub(locale, stub)),
-  ];
+  return html`<section>
+    ${renderSectionHeader(t, t('statement.stubs'))}
+    ${count > 0 && html`<p class="success">${t('statement.matchingStubs', { count })}</p>`}
+    ${differingStubs.map((stub) => renderStub(locale, stub))}
+  </section>`;
 }

@@ -3,7 +3,7 @@ import { html } from '../../../services/export/html';
 import { fixedColors, lightTheme, type Tone } from '../../../theme/palette';
 
 /** In CSS pixels. */
-export const LINE_HEIGHT = 13;
+export const LINE_HEIGHT = 14;
 export const CELL_PADDING = 3;
 
 const { text, border, background, tones } = lightTheme;
@@ -12,14 +12,14 @@ const PRINTED_TONES: Tone[] = [...HOUR_KINDS, 'success', 'warning', 'danger', 'n
 export const STATEMENT_STYLE = html`<style>
   * { box-sizing: border-box; margin: 0; }
   body {
-    font: 10px/${LINE_HEIGHT}px -apple-system, Roboto, Helvetica, Arial, sans-serif;
+    font: 11px/${LINE_HEIGHT}px -apple-system, Roboto, Helvetica, Arial, sans-serif;
     color: ${text};
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: none;
     -webkit-print-color-adjust: exact;
   }
   h1 { font-size: 26px; line-height: 34px; letter-spacing: -0.4px; }
-  h2 { font-size: 13px; line-height: 20px; }
+  h2 { font-size: 14px; line-height: 20px; }
   section { padding-top: 16px; page-break-inside: avoid; }
   header { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
@@ -36,7 +36,7 @@ export const STATEMENT_STYLE = html`<style>
   .number, .nowrap { white-space: nowrap; }
   .details { width: 40%; padding-left: 16px; }
   .note { white-space: pre-wrap; }
-  .footnote { padding-top: 6px; font-size: 9px; color: ${tones.neutral.text}; }
+  .footnote { padding-top: 6px; font-size: 10px; color: ${tones.neutral.text}; }
   .new-page { page-break-before: always; padding-top: 0; }
   .title { padding-bottom: 8px; border-bottom: 3px solid ${fixedColors.primary}; }
   .byline { max-width: 45%; line-height: 16px; text-align: right; }

@@ -1,8 +1,11 @@
 import type { DayLog } from '@kilowage/core';
 import type { Locale } from '../../../locales/createLocale';
+import type { ExportRecords } from '../../../services/export/exportRecords';
 import { html, type Html } from '../../../services/export/html';
 import { renderDays, type DayGroup } from './renderDays';
 import { renderHoursTable, summarizeDays } from './renderHoursTable';
+import { renderSectionHeader } from './renderSectionHeader';
+import { renderYearStubs } from './renderStubs';
 
 function groupDaysByMonth({ formatDate }: Locale, sortedDays: readonly DayLog[]): DayGroup[] {
   const months: DayGroup[] = [];
@@ -15,8 +18,8 @@ function groupDaysByMonth({ formatDate }: Locale, sortedDays: readonly DayLog[])
   return months;
 }
 
-/** A table of monthly totals, then each month's days from a new page. */
-export function renderMonths(locale: Locale, days: readonly DayLog[]): Html {
+/** A table of monthly totals, the pay stubs, then each month's days from a new page. */
+export function renderYear(locale: Locale, { days, stubs }: ExportRecords): Html {
   const { t } = locale;
   const months = groupDaysByMonth(locale, days);
   const table = renderHoursTable(t, {
@@ -27,9 +30,9 @@ export function renderMonths(locale: Locale, days: readonly DayLog[]): Html {
     days,
   });
   return html`<section>
-      <h2>${t('statement.months')}</h2>
-      ${table}
+      ${renderSectionHeader(t, t('statement.months'))} ${table}
       <p class="footnote">${t('breakdown.yearFootnote')}</p>
     </section>
+    ${renderYearStubs(locale, stubs)}
     ${months.map((month) => renderDays(locale, month, { startsNewPage: true }))}`;
 }
