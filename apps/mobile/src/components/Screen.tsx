@@ -1,10 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeContext';
 import { contentWidthStyle, spacing } from '../theme/tokens';
+import { InputScrollProvider } from './form/InputScrollProvider';
 import { useBottomInset } from './useBottomInset';
 
 interface ScreenProps extends Pick<ScrollViewProps, 'children' | 'refreshControl'> {
@@ -31,6 +36,7 @@ export function Screen({
   const { top, left, right } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const footerSurface = {
     backgroundColor: theme.surface,
     borderColor: theme.border,
@@ -53,6 +59,7 @@ export function Screen({
         <View style={styles.list}>{children}</View>
       ) : (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           tabIndex={0}
           style={styles.scrollView}
           contentContainerStyle={[
@@ -64,7 +71,7 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
         >
-          {children}
+          <InputScrollProvider scrollViewRef={scrollViewRef}>{children}</InputScrollProvider>
         </KeyboardAwareScrollView>
       )}
       {Boolean(footer) && (

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   useController,
   type Control,
@@ -5,8 +6,10 @@ import {
   type FieldValues,
   type RefCallBack,
 } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { describeValidationError } from '../../locales/describeValidationError';
 import { useLocale } from '../../locales/LocaleContext';
+import { ScrollToInputContext } from './InputScrollProvider';
 
 export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -30,8 +33,16 @@ export function useFieldInput<Values extends FieldValues, Output>(
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController(binding);
+  const scrollToInput = useContext(ScrollToInputContext);
+
+  // Focus alone leaves the error below the input hidden, and does not move a focused input.
+  function focusInput(input: TextInput): void {
+    if (binding.control.getFieldState(binding.name).invalid) scrollToInput?.(input);
+    input.focus();
+  }
+
   return {
-    ref,
+    ref: (input: TextInput | null) => ref(input && { focus: () => focusInput(input) }),
     value,
     onChangeText: onChange,
     onBlur,
