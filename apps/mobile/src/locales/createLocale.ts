@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/es';
 import { I18n } from 'i18n-js';
 import { en } from './en';
+import { es } from './es';
 import type { Messages, Translate } from './messages';
 
 export const LANGUAGES = ['en', 'es'] as const;
@@ -19,7 +20,7 @@ export interface Locale {
 }
 
 export function createLocale(language: Language): Locale {
-  const i18n = new I18n({ en, es: en }, { locale: language });
+  const i18n = new I18n({ en, es }, { locale: language });
   const t: Translate = (key, values) => i18n.t(key, values);
   const formatDate: Locale['formatDate'] = (date, style) =>
     parseCalendarDate(date)
