@@ -20,7 +20,7 @@ export function Dialog({ onCancel, children, ...message }: DialogProps): ReactEl
   const scale = useAnimatedNumber(1, 0.94);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Overlay label={message.title} justify="center" onDismiss={onCancel}>
+    <Overlay label={message.title} variant="dialog" onDismiss={onCancel}>
       <Animated.View
         style={[
           styles.dialog,

@@ -1,50 +1,47 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
+import { OverlayWindow, type OverlayWindowProps } from './OverlayWindow';
 
-interface OverlayProps {
-  /** The accessibility label. */
-  label: string;
-  justify: 'center' | 'flex-end';
-  /** Called by the backdrop, Android's back button and VoiceOver's escape gesture. */
-  onDismiss(): void;
-  children: ReactNode;
-}
-
-/** iOS presents one modal from each view controller, so an overlay over another must be its child. */
-export function Overlay({ label, justify, onDismiss, children }: OverlayProps): ReactElement {
+/** Shows `children` over a backdrop, between the status bar and the keyboard. */
+export function Overlay({ children, ...props }: OverlayWindowProps): ReactElement {
   const theme = useTheme();
-  const paddingTop = (initialWindowMetrics?.insets.top ?? 0) + spacing.xl;
+  const insets = useSafeAreaInsets();
+  // Below the offline banner, `insets.top` is 0.
+  const paddingTop = (initialWindowMetrics?.insets ?? insets).top + spacing.xl;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: theme.backdrop }}>
+    <OverlayWindow {...props}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers a sheet's bottom inset.
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1, backgroundColor: theme.backdrop }}
+      >
         <Pressable
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={props.onDismiss}
           style={StyleSheet.absoluteFill}
         />
         <View
-          style={[styles.layer, { justifyContent: justify, paddingTop }]}
-          onAccessibilityEscape={onDismiss}
+          style={[styles.layer, styles[props.variant], { paddingTop }]}
+          // A flattened view is not an ancestor of the focused element, and would miss the gesture.
+          collapsable={false}
+          onAccessibilityEscape={props.onDismiss}
         >
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayWindow>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: 'box-none' },
+  sheet: { justifyContent: 'flex-end' },
+  dialog: { justifyContent: 'center' },
 });

@@ -11,6 +11,7 @@ import { Column } from './Layout';
 import { Overlay } from './Overlay';
 import { useAnimatedNumber } from './useAnimatedNumber';
 import { useDiscardPrompt } from './useDiscardPrompt';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 const SLIDE_DISTANCE = 160;
 
@@ -39,8 +40,9 @@ export function Sheet({
   const requestClose = (): void => confirmDiscard(onClose);
   const offset = useAnimatedNumber(0, SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const scrollProps = useFocusedInputScroll();
   return (
-    <Overlay label={title} justify="flex-end" onDismiss={requestClose}>
+    <Overlay label={title} variant="sheet" onDismiss={requestClose}>
       <Animated.View
         style={[styles.sheet, { backgroundColor: theme.surface, paddingBottom }, slideStyle]}
       >
@@ -58,6 +60,7 @@ export function Sheet({
           />
         </Column>
         <ScrollView
+          {...scrollProps}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
