@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { MAX_FONT_SCALE, textVariants } from '../theme/typography';
+import { Platform, View } from 'react-native';
+import { textVariants } from '../theme/typography';
+import { useFontScale } from '../theme/useFontScale';
 import { Text, type TextProps } from './Text';
 
 /** An upper bound on the mean advance width of a formatted number in Inter, in em. */
@@ -20,10 +21,10 @@ export function Figure({
   ...props
 }: FigureProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
-  const { fontScale } = useWindowDimensions();
+  const scale = useFontScale();
   const base = textVariants[variant];
   const characterCount = value.length + (unit ? (unit.length + 1) * UNIT_SCALE : 0);
-  const scale = Math.min(fontScale, MAX_FONT_SCALE);
+  const lineHeight = base.lineHeight * scale;
   const fontSize = Math.min(base.fontSize * scale, width / (characterCount * CHARACTER_WIDTH_EM));
   return (
     // A hidden screen reports a width of 0.
@@ -31,19 +32,18 @@ export function Figure({
       style={{ alignSelf: 'stretch' }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      <Text
-        {...props}
-        variant={variant}
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: base.lineHeight * scale }}
-      >
+      <Text {...props} variant={variant} allowFontScaling={false} style={{ fontSize, lineHeight }}>
         {value}
         {unit !== '' && (
           <Text
             weight="semibold"
             tone="neutral"
             allowFontScaling={false}
-            style={{ fontSize: fontSize * UNIT_SCALE }}
+            // Android applies the line height of a nested Text to the whole line.
+            style={[
+              { fontSize: fontSize * UNIT_SCALE },
+              Platform.OS === 'android' && { lineHeight },
+            ]}
           >
             {` ${unit}`}
           </Text>

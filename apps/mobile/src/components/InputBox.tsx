@@ -4,9 +4,13 @@ import { useLocale } from '../locales/LocaleContext';
 import { useTheme } from '../theme/ThemeContext';
 import { CONTROL_HEIGHT, radius, spacing } from '../theme/tokens';
 import { fontFamilies, MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../theme/typography';
+import { useFontScale } from '../theme/useFontScale';
 import { Caption } from './Caption';
 import { Row } from './Layout';
 import { Text } from './Text';
+
+const INPUT_HEIGHT = CONTROL_HEIGHT - 2;
+const EXPANDED_HEIGHT = 2 * CONTROL_HEIGHT;
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   /** The accessibility label. */
@@ -33,6 +37,8 @@ export function InputBox({
   const theme = useTheme();
   const { t } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
+  const heightScale = Math.max(1, useFontScale());
+  const multilineHeight = isFocused || props.value !== '' ? EXPANDED_HEIGHT : INPUT_HEIGHT;
   const highlightColor = theme.tones[isInvalid ? 'danger' : 'accent'].fill;
   // The iOS decimal pad has no return key; these props add a toolbar that dismisses it.
   const numericProps: TextInputProps = {
@@ -76,8 +82,7 @@ export function InputBox({
           styles.input,
           variant !== 'text' && props.value !== '' && styles.numberInput,
           variant === 'stepper' && styles.stepperInput,
-          props.multiline && styles.multilineInput,
-          props.multiline && (isFocused || props.value !== '') && styles.expandedInput,
+          props.multiline && [styles.multilineInput, { height: multilineHeight * heightScale }],
           { color: theme.text },
         ]}
       />
@@ -94,7 +99,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    height: CONTROL_HEIGHT - 2,
+    height: INPUT_HEIGHT,
     padding: 0,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
@@ -103,6 +108,5 @@ const styles = StyleSheet.create({
   },
   numberInput: { fontFamily: fontFamilies.bold, fontSize: 19 },
   stepperInput: { height: 46, textAlign: 'center', fontSize: 21 },
-  expandedInput: { height: 2 * CONTROL_HEIGHT },
   multilineInput: { paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
 });

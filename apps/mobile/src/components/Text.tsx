@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
 import {
@@ -25,6 +30,12 @@ export interface TextProps extends NativeTextProps {
   flex?: boolean;
 }
 
+/** Android limits `fontSize` by `maxFontSizeMultiplier`, but scales `lineHeight` without a limit. */
+function limitLineHeight(lineHeight: number, maxFontScale: number): number {
+  if (Platform.OS !== 'android') return lineHeight;
+  return lineHeight * Math.min(1, maxFontScale / PixelRatio.getFontScale());
+}
+
 export function Text({
   variant = 'body',
   tone,
@@ -38,14 +49,16 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const theme = useTheme();
+  const maxFontScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         textVariants[variant],
         {
           color: color ?? (tone ? theme.tones[tone].text : theme.text),
+          lineHeight: limitLineHeight(textVariants[variant].lineHeight, maxFontScale),
           textAlign: align,
           maxWidth: '100%',
         },
