@@ -19,17 +19,25 @@ function getDateBounds({ minDate, maxDate }: DatePickerProps): {
 }
 
 function AndroidDatePicker(props: DatePickerProps): null {
-  // The imperative API opens the dialog once; the component would reopen it on every render.
-  const openDialog = useEffectEvent(() =>
-    DateTimePickerAndroid.open({
-      ...getDateBounds(props),
-      mode: 'date',
-      value: parseCalendarDate(props.value).toDate(),
-      onValueChange: (_event, date) => props.onSelect(toCalendarDate(date)),
-      onDismiss: props.onCancel,
-    }),
+  const getDates = useEffectEvent(() => ({
+    ...getDateBounds(props),
+    value: parseCalendarDate(props.value).toDate(),
+  }));
+  const reportResult = useEffectEvent((date?: Date) =>
+    date ? props.onSelect(toCalendarDate(date)) : props.onCancel(),
   );
-  useEffect(() => openDialog(), []);
+  // The imperative API opens the dialog once; the component would reopen it on every render.
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getDates(),
+      mode: 'date',
+      onValueChange: (_event, date) => reportResult(date),
+      onDismiss: () => reportResult(),
+      onError: () => reportResult(),
+    });
+    // `dismiss` rejects when the activity is gone, and the dialog with it.
+    return () => void DateTimePickerAndroid.dismiss('date').catch(() => undefined);
+  }, []);
   return null;
 }
 
@@ -51,7 +59,8 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
         themeVariant={isDark ? 'dark' : 'light'}
         value={parseCalendarDate(selectedDate).toDate()}
         onValueChange={(_event, date) => setSelectedDate(toCalendarDate(date))}
-        style={{ alignSelf: 'center' }}
+        // Its intrinsic width exceeds a screen that is 320 points wide.
+        style={{ alignSelf: 'center', maxWidth: '100%' }}
       />
     </Sheet>
   );
