@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
-import { Easing } from 'react-native';
+import { Easing, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
@@ -81,6 +81,8 @@ export function RootNavigator({ stage }: { stage: AppStage }): ReactElement {
         // Without a bounded height, a list renders every row.
         cardStyle: { flex: 1 },
         animation: isMotionReduced ? 'none' : 'slide_from_right',
+        // By default, turning the animation off also turns the iOS back swipe off.
+        gestureEnabled: Platform.OS === 'ios',
         transitionSpec: { open: TRANSITION, close: TRANSITION },
       }}
     >
