@@ -19,8 +19,6 @@ export function useYearRecords(year: number): QueryResult<YearRecords> {
 }
 
 /** The years that have a log, newest first. */
-export function useLoggedYears(): number[] {
-  return (
-    useRecordQuery({ key: 'loggedYears', load: (records) => records.listLoggedYears() }).data ?? []
-  );
+export function useLoggedYears(): QueryResult<number[]> {
+  return useRecordQuery({ key: 'loggedYears', load: (records) => records.listLoggedYears() });
 }

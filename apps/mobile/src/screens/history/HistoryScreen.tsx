@@ -24,8 +24,9 @@ export function HistoryScreen(): ReactElement {
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
   const year = selectedYear ?? currentYear;
   const query = useYearRecords(year);
-  const loggedYears = useLoggedYears();
-  const records = query.data;
+  const yearsQuery = useLoggedYears();
+  const loggedYears = yearsQuery.data ?? [];
+  const records = yearsQuery.data && query.data;
   const rows = useMemo(() => [...(records?.periods ?? [])].reverse(), [records]);
   const [latestLoggedYear] = loggedYears;
   const years = [...new Set([currentYear, ...loggedYears])].sort((left, right) => right - left);
@@ -59,7 +60,7 @@ export function HistoryScreen(): ReactElement {
         )}
         refreshControl={<SyncRefreshControl />}
       >
-        {!records && <LoadState {...query} />}
+        {!records && <LoadState {...(query.data ? yearsQuery : query)} />}
         {records && rows.length === 0 && (
           <MessageCard
             icon="bar-chart"

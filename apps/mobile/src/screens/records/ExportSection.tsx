@@ -17,7 +17,7 @@ export function ExportSection(): ReactElement {
   const currentPeriod = useCurrentPeriod();
   const lastPeriod = getPayPeriod(useProfile(), addDays(currentPeriod.start, -1));
   const currentYear = getYear(useToday());
-  const loggedYears = useLoggedYears();
+  const loggedYears = useLoggedYears().data ?? [];
   const defaultYear =
     loggedYears.find((year) => year <= currentYear) ?? loggedYears[0] ?? currentYear;
   const [scope, setScope] = useState<ExportScope | null>(null);
