@@ -11,7 +11,13 @@ const MULTI_SEED_TIMEOUT_MS = 300_000;
 const listSeeds = (seedCount, firstSeed = 1) =>
   Array.from({ length: seedCount }, (_, index) => firstSeed + index);
 const seeds = listSeeds(SEED_COUNT, FIRST_SEED);
+const resultsBySeed = new Map();
 let server;
+
+function getResult(seed) {
+  if (!resultsBySeed.has(seed)) resultsBySeed.set(seed, runSimulation(server, seed));
+  return resultsBySeed.get(seed);
+}
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -19,13 +25,13 @@ beforeAll(async () => {
 }, 60_000);
 
 test.each(seeds)('seed %i converges on the latest versions', async (seed) => {
-  const { expectedRows, replicas, syncStates } = await runSimulation(server, seed);
+  const { expectedRows, replicas, syncStates } = await getResult(seed);
   for (const rows of replicas) expect(rows).toEqual(expectedRows);
   for (const state of syncStates) expect(state).toMatchObject({ status: 'idle', pendingCount: 0 });
 });
 
 test('a seed reproduces its run', async () => {
-  const { replicas, events } = await runSimulation(server, 1);
+  const { replicas, events } = await getResult(1);
   expect(await runSimulation(server, 1)).toMatchObject({ replicas, events });
 });
 
@@ -40,7 +46,7 @@ test('the quick seeds cover every step and fault', { timeout: MULTI_SEED_TIMEOUT
   const missingEvents = new Set([...Object.keys(STEP_HANDLERS), 'restartDuringSync', ...faults]);
   for (const seed of listSeeds(QUICK_SEED_COUNT)) {
     if (missingEvents.size === 0) break;
-    for (const event of (await runSimulation(server, seed)).events) missingEvents.delete(event);
+    for (const event of (await getResult(seed)).events) missingEvents.delete(event);
   }
   expect([...missingEvents]).toEqual([]);
 });

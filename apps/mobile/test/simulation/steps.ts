@@ -1,3 +1,4 @@
+import { addDays } from '@kilowage/core';
 import { planDayDeletion, planDaySave } from '../../src/services/records/dayEdits';
 import { createProfileEdit } from '../../src/services/records/rowEdits';
 import { createProfile } from '../support/fixtures';
@@ -13,10 +14,19 @@ export const STEP_HANDLERS = {
     await client.saveDay({ id: client.services.generateUuid(), date, regHours });
   },
 
+  async saveDayDuringPush({ client, date, regHours }) {
+    STEP_HANDLERS.injectFault({ client, route: 'POST /sync', fault: 'delayedResponse' });
+    await STEP_HANDLERS.saveDay({ client, date, regHours });
+    await client.waitUntilIdle();
+    // The sync signs the client out if a server restore has revoked its session.
+    if (!client.getSession().account) return 'saveDay';
+    await STEP_HANDLERS.saveDay({ client, date, regHours: regHours + 1 });
+  },
+
   deleteDay: ({ client, date }) => editLoggedDay(client, date, planDayDeletion),
-  moveDay: ({ client, date, targetDate }) =>
+  moveDay: ({ client, date, dayCount }) =>
     editLoggedDay(client, date, (openedDay) =>
-      planDaySave({ day: { ...openedDay, date: targetDate }, openedDay }),
+      planDaySave({ day: { ...openedDay, date: addDays(date, dayCount) }, openedDay }),
     ),
   saveProfile: ({ client, regRate }) =>
     client.getAccount().commitEdits(() => [createProfileEdit(createProfile({ regRate }))]),

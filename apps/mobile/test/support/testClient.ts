@@ -62,8 +62,6 @@ export function createTestClient(options?: TestServicesOptions) {
   };
 }
 
-export type TestClient = ReturnType<typeof createTestClient>;
-
 /** Signs in as `CREDENTIALS`, creating the user if needed, and completes the first sync. */
 export async function createSignedInClient(options?: TestServicesOptions) {
   const client = createTestClient(options);

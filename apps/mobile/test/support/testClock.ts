@@ -35,5 +35,3 @@ export function createTestClock(initialTimeMs = new Date(`${TODAY}T12:00:00`).ge
     listTimerDelays: () => listTimers().map(({ dueTimeMs }) => dueTimeMs - timeMs),
   };
 }
-
-export type TestClock = ReturnType<typeof createTestClock>;
