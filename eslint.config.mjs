@@ -60,7 +60,9 @@ export default defineConfig(
       'import/resolver': { node: { preserveSymlinks: false } },
     },
     rules: {
-      'import/no-cycle': 'error',
+      // Slow, and tsc reports the same errors.
+      'import/namespace': 'off',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': createBoundaryRule(workspaceZones),
     },
   },
