@@ -7,16 +7,19 @@ export interface LeaveGuard extends DiscardPrompt {
   leaveScreen(): void;
 }
 
-/** Asks before any navigation, Android's back button and the iOS swipe included, discards input. */
-export function useLeaveGuard(isDirty: boolean): LeaveGuard {
+/**
+ * Asks before any navigation, Android's back button and the iOS swipe included, discards input.
+ * `closeForm` replaces that navigation, for a form that covers other content of its screen.
+ */
+export function useLeaveGuard(isDirty: boolean, closeForm?: () => void): LeaveGuard {
   const navigation = useNavigation();
   const prompt = useDiscardPrompt(isDirty);
   const isLeavingRef = useRef(false);
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(isDirty || closeForm !== undefined, ({ data }) => {
     const dispatchAction = (): void => navigation.dispatch(data.action);
     if (isLeavingRef.current) dispatchAction();
-    else prompt.confirmDiscard(dispatchAction);
+    else prompt.confirmDiscard(closeForm ?? dispatchAction);
   });
 
   return {

@@ -15,7 +15,10 @@ export function PayStubScreen({ route }: ScreenProps<'PayStub'>): ReactElement {
   const checkedStub = query.data.stubs.find(
     ({ stub }) => stub.periodStart === period.start && stub.periodEnd === period.end,
   );
-  if (checkedStub && !isEditing)
-    return <StubResult {...checkedStub} onEdit={() => setIsEditing(true)} />;
-  return <StubForm period={period} stub={checkedStub?.stub} onSaved={() => setIsEditing(false)} />;
+  if (isEditing)
+    return (
+      <StubForm period={period} stub={checkedStub?.stub} onClose={() => setIsEditing(false)} />
+    );
+  if (!checkedStub) return <StubForm period={period} />;
+  return <StubResult {...checkedStub} onEdit={() => setIsEditing(true)} />;
 }

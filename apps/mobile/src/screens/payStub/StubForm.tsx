@@ -44,11 +44,12 @@ const stubFormSchema = z.object({
 
 interface StubFormProps {
   period: DateRange;
-  stub: PayStub | undefined;
-  onSaved(): void;
+  stub?: PayStub;
+  /** Ends an edit of `stub`, saved or abandoned. A new stub's result replaces its form by itself. */
+  onClose?(): void;
 }
 
-export function StubForm({ period, stub, onSaved }: StubFormProps): ReactElement {
+export function StubForm({ period, stub, onClose }: StubFormProps): ReactElement {
   const { t } = useLocale();
   const { formatPeriod } = useDateLabels();
   const { commitEdits } = useAccount();
@@ -61,7 +62,7 @@ export function StubForm({ period, stub, onSaved }: StubFormProps): ReactElement
     netPay: formatMoneyInput(stub?.netPay),
   });
   const { control } = form;
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const guard = useLeaveGuard(form.formState.isDirty, onClose);
   const saveAction = useAsyncAction(
     form.handleSubmit(async (fields) => {
       await commitEdits(({ generateUuid }) => [
@@ -73,7 +74,7 @@ export function StubForm({ period, stub, onSaved }: StubFormProps): ReactElement
           periodEnd: period.end,
         }),
       ]);
-      onSaved();
+      onClose?.();
     }),
   );
 
