@@ -3,6 +3,9 @@ import { useLocale } from '../locales/LocaleContext';
 import type { MessageKey } from '../locales/messages';
 import { describeError } from './describeError';
 
+/** Stops an action whose failure is already on screen, so it gets no `errorMessage`. */
+export class ReportedError extends Error {}
+
 export interface AsyncAction<Arguments extends unknown[] = []> {
   /** Does nothing while an earlier call is pending, so a double tap acts once. */
   runAction(...actionArguments: Arguments): void;
@@ -23,7 +26,10 @@ export function useAsyncAction<Arguments extends unknown[] = []>(
 
   function finishAction(actionError?: unknown): void {
     isRunningRef.current = false;
-    setState({ isPending: false, error: actionError });
+    setState({
+      isPending: false,
+      error: actionError instanceof ReportedError ? undefined : actionError,
+    });
   }
 
   return {

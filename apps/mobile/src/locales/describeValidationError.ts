@@ -14,7 +14,12 @@ import {
 } from '@kilowage/core';
 import type { Translate } from './messages';
 
-const LIMITS: Partial<Record<ValidationErrorCode, number>> = {
+/** Raised by the app's forms, not by a core schema. */
+const FORM_ERROR_CODES = ['wrong_password', 'rate_set_too_high'] as const;
+type ErrorCode = ValidationErrorCode | (typeof FORM_ERROR_CODES)[number];
+
+const LIMITS: Partial<Record<ErrorCode, number>> = {
+  rate_set_too_high: DECIMAL_RULES.rate.max,
   day_total_too_high: MAX_HOURS_PER_DAY,
   too_many_extras: MAX_EXTRAS_PER_DAY,
   note_too_long: MAX_NOTE_LENGTH,
@@ -25,10 +30,11 @@ const LIMITS: Partial<Record<ValidationErrorCode, number>> = {
   password_too_long: MAX_PASSWORD_LENGTH,
 };
 
-/** Translates the message of a core schema issue. */
+/** Translates the message of a schema issue or a field error. */
 export function describeValidationError(t: Translate, issueMessage: string): string {
-  const { code, decimalKind } = parseValidationMessage(issueMessage);
-  if (!decimalKind) return t(`validation.${code}`, { limit: LIMITS[code] ?? 0 });
+  const { code: coreCode, decimalKind } = parseValidationMessage(issueMessage);
+  const code = FORM_ERROR_CODES.find((candidate) => candidate === issueMessage) ?? coreCode;
+  if (!decimalKind) return t(`validation.${code}`, { limit: formatDecimal(LIMITS[code] ?? 0) });
   const { min, max, decimalPlaces } = DECIMAL_RULES[decimalKind];
   return t(`validation.${code}`, { min, max: formatDecimal(max), count: decimalPlaces });
 }

@@ -12,6 +12,8 @@ interface FormScreenProps {
   guard: LeaveGuard;
   saveAction: AsyncAction;
   saveLabel?: string;
+  /** An error of no single field. The footer keeps it in view. */
+  formError?: ReactNode;
   children: ReactNode;
 }
 
@@ -22,13 +24,19 @@ export function FormScreen({
   guard,
   saveAction,
   saveLabel,
+  formError,
   children,
 }: FormScreenProps): ReactElement {
   const { t } = useLocale();
   return (
     <Screen
       header={<BackHeader title={title} trailing={trailing} />}
-      footer={<ActionButton action={saveAction} label={saveLabel ?? t('common.save')} />}
+      footer={
+        <>
+          {formError}
+          <ActionButton action={saveAction} label={saveLabel ?? t('common.save')} />
+        </>
+      }
     >
       {children}
       {guard.discardDialog}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button, type ButtonProps } from '../../components/Button';
+import { ScrollToInputContext } from '../../components/form/InputScrollProvider';
 import { Sheet } from '../../components/Sheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionButton } from './ActionButton';
@@ -10,6 +11,8 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
   removeButton?: Pick<ButtonProps, 'label' | 'onPress'> | null;
+  /** An error of no single field. The footer keeps it in view. */
+  formError?: ReactNode;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onSubmit(output: Output): Promise<void> | void;
   onClose(): void;
@@ -19,7 +22,7 @@ interface FormSheetProps<Values extends FieldValues, Output> {
 export function FormSheet<Values extends FieldValues, Output>(
   props: FormSheetProps<Values, Output>,
 ): ReactElement {
-  const { title, form, submitLabel, removeButton, onSubmit, onClose, children } = props;
+  const { title, form, submitLabel, removeButton, formError, onSubmit, onClose, children } = props;
   const { isDirty } = useFormState({ control: form.control });
   const submitAction = useAsyncAction(
     form.handleSubmit(async (output) => {
@@ -32,9 +35,15 @@ export function FormSheet<Values extends FieldValues, Output>(
       title={title}
       isDirty={isDirty}
       onClose={onClose}
-      footer={<ActionButton action={submitAction} label={submitLabel} />}
+      footer={
+        <>
+          {formError}
+          <ActionButton action={submitAction} label={submitLabel} />
+        </>
+      }
     >
-      {children}
+      {/* The sheet's inputs must not scroll the screen behind it. */}
+      <ScrollToInputContext value={null}>{children}</ScrollToInputContext>
       {removeButton && (
         <Button {...removeButton} variant="link" tone="danger" icon="trash-outline" />
       )}

@@ -10,12 +10,11 @@ import { useController, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
-import { CrossFieldError } from '../../components/form/CrossFieldError';
 import { FormNumberField } from '../../components/form/FormTextField';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/LocaleContext';
 import { formatPercent } from '../../locales/units';
-import { deductionsFormSchema, type DeductionsForm } from './deductionsForm';
+import type { DeductionsForm } from './deductionsForm';
 import { DeductionValueField } from './DeductionValueField';
 import { NamedDeductionList } from './NamedDeductionList';
 import { StubCalculatorSheet } from './StubCalculatorSheet';
@@ -34,6 +33,7 @@ export function DeductionFields({ form, stub }: DeductionFieldsProps): ReactElem
   const { value: duesMode, onChange: setDuesMode } = useController({
     control,
     name: 'duesMode',
+    rules: { deps: 'duesValue' },
   }).field;
   const isFicaEmpty = useWatch({ control, name: 'ficaPct' }).trim() === '';
 
@@ -61,7 +61,6 @@ export function DeductionFields({ form, stub }: DeductionFieldsProps): ReactElem
             />
           )}
         />
-        <CrossFieldError control={control} schema={deductionsFormSchema} issuePath="totalPct" />
         {isFicaEmpty && (
           <Button
             variant="tinted"

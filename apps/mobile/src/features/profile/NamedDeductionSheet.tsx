@@ -15,6 +15,7 @@ import { useSchemaForm } from '../../components/form/useSchemaForm';
 import type { ItemEditor } from '../../hooks/useListEditor';
 import { useLocale } from '../../locales/LocaleContext';
 import { FormSheet } from '../forms/FormSheet';
+import { formatDeductionInput } from './deductionsForm';
 import { DeductionValueField } from './DeductionValueField';
 
 const namedDeductionFormSchema = z
@@ -38,10 +39,16 @@ export function NamedDeductionSheet({
   const { t } = useLocale();
   const form = useSchemaForm(
     namedDeductionFormSchema,
-    item ?? { name: '', mode: 'pctGross', value: '' },
+    item
+      ? { ...item, value: formatDeductionInput(item.mode, item.value) }
+      : { name: '', mode: 'pctGross', value: '' },
   );
   const { control } = form;
-  const { value: mode, onChange: setMode } = useController({ control, name: 'mode' }).field;
+  const { value: mode, onChange: setMode } = useController({
+    control,
+    name: 'mode',
+    rules: { deps: 'value' },
+  }).field;
   return (
     <FormSheet
       title={t(item ? 'deductions.editNamed' : 'deductions.addNamed')}

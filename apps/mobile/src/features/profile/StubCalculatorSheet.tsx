@@ -45,6 +45,13 @@ export function StubCalculatorSheet({
       title={t('deductions.calculatorTitle')}
       form={form}
       submitLabel={t('deductions.calculatorSubmit')}
+      formError={
+        <CrossFieldError
+          control={control}
+          schema={calculatorSchema}
+          issuePath="totalWithholdings"
+        />
+      }
       onSubmit={onCalculate}
       onClose={onClose}
     >
@@ -67,7 +74,6 @@ export function StubCalculatorSheet({
           );
         }}
       />
-      <CrossFieldError control={control} schema={calculatorSchema} issuePath="totalWithholdings" />
     </FormSheet>
   );
 }

@@ -4,11 +4,11 @@ import {
   DEDUCTION_VALUE_KINDS,
   deductionSettingsSchema,
   DUES_MODES,
-  type DeductionSettings,
+  type DecimalString, type DeductionSettings,
   type NamedDeduction,
 } from '@kilowage/core';
 import { z } from 'zod';
-import { omitZero } from '../../components/form/inputText';
+import { formatMoneyInput, omitZero } from '../../components/form/inputText';
 import { useSchemaForm, type SchemaForm } from '../../components/form/useSchemaForm';
 
 const percentSchema = createZeroDefaultInputSchema('percent');
@@ -35,6 +35,10 @@ export const deductionsFormSchema = z
 
 export type DeductionsForm = SchemaForm<typeof deductionsFormSchema>;
 
+export function formatDeductionInput(mode: DeductionSettings['duesMode'], value: DecimalString): string {
+return mode === 'pctGross' ? value : formatMoneyInput(value);
+}
+
 export function useDeductionsForm(settings: DeductionSettings): DeductionsForm {
   return useSchemaForm(deductionsFormSchema, {
     fedTaxPct: omitZero(settings.fedTaxPct),
@@ -42,7 +46,7 @@ export function useDeductionsForm(settings: DeductionSettings): DeductionsForm {
     ficaPct: omitZero(settings.ficaPct),
     otherWithholdPct: omitZero(settings.otherWithholdPct),
     duesMode: settings.duesMode,
-    duesValue: omitZero(settings.duesValue),
+    duesValue: formatDeductionInput(settings.duesMode, omitZero(settings.duesValue)),
     namedDeductions: settings.namedDeductions ?? [],
   });
 }

@@ -3,12 +3,14 @@ import {
   createPositiveInputSchema,
   createRequiredInputSchema,
   type OvertimeKind,
+  type PayProfile,
   type Rates,
 } from '@kilowage/core';
 import Big from 'big.js';
 import { z } from 'zod';
 import { formatMoneyInput, omitZero } from '../../components/form/inputText';
 import { useSchemaForm, type SchemaForm } from '../../components/form/useSchemaForm';
+import { findKindAboveRateLimit } from './rateSetLimit';
 
 /** An OT base rate that is null or empty follows the Regular rate. */
 const overtimeRateSchema = createOptionalInputSchema('rate').nullable();
@@ -39,10 +41,15 @@ const ratesFormSchema = z
 
 export type RatesForm = SchemaForm<typeof ratesFormSchema>;
 
-export function useRatesForm(rates: Rates): RatesForm {
+export function useRatesForm(rates: Rates & Pick<PayProfile, 'rateSets'>): RatesForm {
+  const schema = ratesFormSchema.superRefine((newRates, context) => {
+    const kind = findKindAboveRateLimit(newRates, rates.rateSets ?? []);
+    if (kind)
+      context.addIssue({ code: 'custom', message: 'rate_set_too_high', path: [`${kind}Rate`] });
+  });
   const toOvertimeInput = (kind: OvertimeKind): string | null =>
     new Big(rates[`${kind}Rate`]).eq(rates.regRate) ? null : formatMoneyInput(rates[`${kind}Rate`]);
-  return useSchemaForm(ratesFormSchema, {
+  return useSchemaForm(schema, {
     regRate: formatMoneyInput(omitZero(rates.regRate)),
     ot1Rate: toOvertimeInput('ot1'),
     ot2Rate: toOvertimeInput('ot2'),

@@ -8,6 +8,7 @@ import { FormScreen } from '../../features/forms/FormScreen';
 import { useAccount } from '../../hooks/storeContexts';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLocale } from '../../locales/LocaleContext';
+import { createWrongPasswordHandler } from './wrongPasswordHandler';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useLocale();
@@ -15,7 +16,9 @@ export function ChangePasswordScreen(): ReactElement {
   const showToast = useShowToast();
   const form = useSchemaForm(passwordChangeRequestSchema, { currentPassword: '', newPassword: '' });
   const formSave = useFormSave(form, async (request) => {
-    await api.changePassword(request);
+    await api
+      .changePassword(request)
+      .catch(createWrongPasswordHandler(form.setError, 'currentPassword'));
     showToast({ message: t('account.passwordChanged') });
   });
   return (

@@ -15,6 +15,7 @@ import { useAccount, useRecordStore } from '../../hooks/storeContexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocale } from '../../locales/LocaleContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { createWrongPasswordHandler } from './wrongPasswordHandler';
 
 export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>): ReactElement {
   const { t } = useLocale();
@@ -27,7 +28,10 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
 
   const createAction = useAsyncAction(
     form.handleSubmit(async ({ password }) => {
-      setRecoveryCode((await api.createRecoveryCode(password)).recoveryCode);
+      const response = await api
+        .createRecoveryCode(password)
+        .catch(createWrongPasswordHandler(form.setError, 'password'));
+      setRecoveryCode(response.recoveryCode);
       await updatePreferences({ isRecoverySuggestionDismissed: true });
     }),
   );

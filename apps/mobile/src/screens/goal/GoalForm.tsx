@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { Caption } from '../../components/Caption';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FormNumberField } from '../../components/form/FormTextField';
+import { formatMoneyInput } from '../../components/form/inputText';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ActionButton } from '../../features/forms/ActionButton';
@@ -66,7 +67,7 @@ export function GoalForm({
     type: initialType,
     otHours: '',
     gross: '',
-    [initialType]: initialTarget,
+    [initialType]: initialType === 'gross' ? formatMoneyInput(initialTarget) : initialTarget,
   });
   const { control } = form;
   const guard = useLeaveGuard(form.formState.isDirty);

@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { ActionButton } from '../../features/forms/ActionButton';
 import { DeductionFields } from '../../features/profile/DeductionFields';
 import { useDeductionsForm } from '../../features/profile/deductionsForm';
+import { DeductionTotalError } from '../../features/profile/DeductionTotalError';
 import { RatesFields } from '../../features/profile/RatesFields';
 import { useRatesForm } from '../../features/profile/ratesForm';
 import { ScheduleFields, useScheduleForm } from '../../features/profile/ScheduleFields';
@@ -86,6 +87,7 @@ export function OnboardingScreen(): ReactElement {
       }
       footer={
         <>
+          {step === 'deductions' && <DeductionTotalError control={forms.deductions.control} />}
           <ErrorText message={skipAction.errorMessage} />
           <ActionButton
             action={nextAction}

@@ -12,6 +12,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { FormScreen } from '../../features/forms/FormScreen';
 import { DeductionFields } from '../../features/profile/DeductionFields';
 import { useDeductionsForm } from '../../features/profile/deductionsForm';
+import { DeductionTotalError } from '../../features/profile/DeductionTotalError';
 import { useAccount, useCurrentPeriod, useProfile } from '../../hooks/storeContexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDateLabels } from '../../hooks/useDateLabels';
@@ -54,7 +55,12 @@ export function DeductionsScreen({ route }: ScreenProps<'Deductions'>): ReactEle
   );
 
   return (
-    <FormScreen title={t('pay.deductions')} guard={guard} saveAction={saveAction}>
+    <FormScreen
+      title={t('pay.deductions')}
+      guard={guard}
+      saveAction={saveAction}
+      formError={<DeductionTotalError control={form.control} />}
+    >
       <DeductionFields form={form} stub={route.params?.stub} />
       {pendingSettings && (
         <Dialog

@@ -9,7 +9,6 @@ import {
   OVERTIME_KINDS,
   RATE_SET_MODES,
   RATE_SET_VALUE_KINDS,
-  ratesSchema,
   type RateSet,
 } from '@kilowage/core';
 import { useState, type ReactElement } from 'react';
@@ -19,11 +18,13 @@ import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FormNumberField, FormTextField } from '../../components/form/FormTextField';
+import { formatMoneyInput } from '../../components/form/inputText';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Row } from '../../components/Layout';
 import { Statistic } from '../../components/Statistic';
 import { FormSheet } from '../../features/forms/FormSheet';
 import { MultiplierField } from '../../features/profile/MultiplierField';
+import { findKindAboveRateLimit } from '../../features/profile/rateSetLimit';
 import { multiplierInputShape } from '../../features/profile/ratesForm';
 import { useProfile } from '../../hooks/storeContexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -55,28 +56,32 @@ export function RateSetSheet({
 }: ItemEditor<RateSet>): ReactElement {
   const { t } = useLocale();
   const profile = useProfile();
+  const schema = rateSetFormSchema.refine(
+    (rateSet) => !findKindAboveRateLimit(profile, [rateSet]),
+    { error: 'rate_set_too_high', path: ['value'] },
+  );
   const form = useSchemaForm(
-    rateSetFormSchema,
-    item ?? {
-      name: '',
-      mode: 'addPercent',
-      value: '',
-      ot1Mult: profile.ot1Mult,
-      ot2Mult: profile.ot2Mult,
-    },
+    schema,
+    item
+      ? { ...item, value: item.mode === 'addPercent' ? item.value : formatMoneyInput(item.value) }
+      : {
+          name: '',
+          mode: 'addPercent',
+          value: '',
+          ot1Mult: profile.ot1Mult,
+          ot2Mult: profile.ot2Mult,
+        },
   );
   const { control } = form;
-  const { value: mode, onChange: setMode } = useController({ control, name: 'mode' }).field;
+  const { value: mode, onChange: setMode } = useController({
+    control,
+    name: 'mode',
+    rules: { deps: 'value' },
+  }).field;
   // The preview does not wait for a name.
-  const draft = rateSetFormSchema.safeParse({ ...useWatch({ control }), name: mode }).data;
+  const draft = schema.safeParse({ ...useWatch({ control }), name: mode }).data;
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const removeAction = useAsyncAction(removeItem);
-
-  async function saveRateSet(fields: Omit<RateSet, 'id'>): Promise<void> {
-    // Throws when the premium takes a derived rate out of range.
-    ratesSchema.parse(applyRateSet(profile, fields));
-    await saveItem(fields);
-  }
 
   return (
     <FormSheet
@@ -86,7 +91,7 @@ export function RateSetSheet({
       removeButton={
         item && { label: t('rateSets.delete'), onPress: () => setIsConfirmingRemoval(true) }
       }
-      onSubmit={saveRateSet}
+      onSubmit={saveItem}
       onClose={closeEditor}
     >
       <FormTextField
