@@ -6,6 +6,7 @@ import { DashboardPage } from './DashboardPage';
 import { DayEditorPage, type HoursByKind } from './DayEditorPage';
 import { HistoryPage } from './HistoryPage';
 import { LogPage } from './LogPage';
+import { PayStubPage } from './PayStubPage';
 import { ScreenPage } from './ScreenPage';
 import { SettingsPage } from './SettingsPage';
 
@@ -25,6 +26,7 @@ export function createApp(page: Page) {
     log: new LogPage(page),
     history: new HistoryPage(page),
     breakdown: new BreakdownPage(page),
+    payStub: new PayStubPage(page),
     settings: new SettingsPage(page),
     offlineBanner: page.getByText('Offline – changes saved on this phone'),
 
