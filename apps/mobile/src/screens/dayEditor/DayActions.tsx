@@ -80,7 +80,7 @@ export function DayActions({ editor }: { editor: DayEditorState }): ReactElement
       {overlay === 'delete' && editor.savedDay && (
         <DeleteDayDialog
           day={editor.savedDay}
-          onDeleted={editor.guard.leaveScreen}
+          onDeleted={editor.leaveScreen}
           onClose={closeOverlay}
         />
       )}

@@ -1,5 +1,5 @@
 import { HOUR_KINDS } from '@kilowage/core';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Screen } from '../../components/Screen';
@@ -7,6 +7,7 @@ import { useLocale } from '../../locales/LocaleContext';
 import { CopyDayButton } from './CopyDayButton';
 import { DateSelector } from './DateSelector';
 import { DayActions } from './DayActions';
+import { DayFormGuard, type DayFormGuardHandle } from './DayFormGuard';
 import { DayRatesSection } from './DayRatesSection';
 import { ExtrasCard } from './ExtrasCard';
 import { HoursCard } from './HoursCard';
@@ -16,7 +17,8 @@ import { useDayEditor, type EditorTarget } from './useDayEditor';
 
 export function DayEditor({ initialTarget }: { initialTarget: EditorTarget }): ReactElement {
   const { t } = useLocale();
-  const editor = useDayEditor(initialTarget);
+  const guardRef = useRef<DayFormGuardHandle>(null);
+  const editor = useDayEditor(initialTarget, guardRef);
   const { control } = editor.form;
   const title = t(editor.savedDay ? 'dayEditor.editTitle' : 'dayEditor.newTitle');
   return (
@@ -46,7 +48,7 @@ export function DayEditor({ initialTarget }: { initialTarget: EditorTarget }): R
         multiline
       />
       <DayActions editor={editor} />
-      {editor.guard.discardDialog}
+      <DayFormGuard ref={guardRef} control={control} />
     </Screen>
   );
 }

@@ -4,11 +4,9 @@ import {
   type DayLog,
   type DayLogData,
 } from '@kilowage/core';
-import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useState, type RefObject } from 'react';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useAccount, useAppStores, useProfile } from '../../hooks/storeContexts';
-import { useLeaveGuard, type LeaveGuard } from '../../hooks/useLeaveGuard';
 import { copyDay, planDaySave } from '../../services/records/dayEdits';
 import {
   createEmptyDayValues,
@@ -17,6 +15,7 @@ import {
   type DayForm,
   type DayFormValues,
 } from './dayForm';
+import type { DayFormGuardHandle } from './DayFormGuard';
 
 export interface EditorTarget {
   date: CalendarDate;
@@ -32,7 +31,7 @@ interface SaveOptions {
 
 export interface DayEditorState extends EditorTarget {
   form: DayForm;
-  guard: LeaveGuard;
+  leaveScreen(): void;
   changeDate(date: CalendarDate): Promise<void>;
   /** Takes the hours, extras and rate set of `source` at current rates, and keeps the form's note. */
   copyFromDay(source: DayLog): void;
@@ -40,7 +39,10 @@ export interface DayEditorState extends EditorTarget {
   saveDay(options?: SaveOptions): Promise<boolean>;
 }
 
-export function useDayEditor(initialTarget: EditorTarget): DayEditorState {
+export function useDayEditor(
+  initialTarget: EditorTarget,
+  guardRef: RefObject<DayFormGuardHandle | null>,
+): DayEditorState {
   const profile = useProfile();
   const { commitEdits, readRecords } = useAccount();
   const { generateUuid } = useAppStores().services;
@@ -49,11 +51,10 @@ export function useDayEditor(initialTarget: EditorTarget): DayEditorState {
   const [{ date, savedDay }, setTarget] = useState(initialTarget);
   const [initialValues] = useState(() => getFormValues(savedDay));
   const form = useSchemaForm(dayFormSchema, initialValues, 'onChange');
-  const { isDirty } = useFormState({ control: form.control });
-  const guard = useLeaveGuard(isDirty);
+  const leaveScreen = (): void => guardRef.current?.leaveScreen();
 
   async function writeDay(data: DayLogData, options?: SaveOptions): Promise<void> {
-    if (savedDay && !isDirty && !options) return;
+    if (savedDay && guardRef.current?.isDirty === false && !options) return;
     const day = { ...savedDay, ...data, date: options?.date ?? date };
     await commitEdits(planDaySave({ day, openedDay: savedDay, repeatDates: options?.repeatDates }));
   }
@@ -62,7 +63,7 @@ export function useDayEditor(initialTarget: EditorTarget): DayEditorState {
     date,
     savedDay,
     form,
-    guard,
+    leaveScreen,
 
     async changeDate(newDate) {
       const target = {
@@ -72,7 +73,7 @@ export function useDayEditor(initialTarget: EditorTarget): DayEditorState {
       if (newDate === date) return;
       // The input of a new day follows it to any date without a log.
       if (!savedDay && !target.savedDay) return setTarget(target);
-      guard.confirmDiscard(() => {
+      guardRef.current?.confirmDiscard(() => {
         setTarget(target);
         form.reset(getFormValues(target.savedDay));
       });
@@ -91,7 +92,7 @@ export function useDayEditor(initialTarget: EditorTarget): DayEditorState {
       await form.handleSubmit(async (data) => {
         await writeDay(data, options);
         isValid = true;
-        guard.leaveScreen();
+        leaveScreen();
       })();
       return isValid;
     },
