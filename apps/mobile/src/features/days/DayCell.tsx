@@ -6,7 +6,7 @@ import {
   type CalendarDate,
   type DayLog,
 } from '@kilowage/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../components/Figure';
 import { StackedBar } from '../../components/StackedBar';
@@ -26,7 +26,12 @@ interface DayCellProps {
 }
 
 /** One date of the day strip or the calendar, with its hours by kind. */
-export function DayCell({ date, day, hasWeekday, onPress }: DayCellProps): ReactElement {
+export const DayCell = memo(function DayCell({
+  date,
+  day,
+  hasWeekday,
+  onPress,
+}: DayCellProps): ReactElement {
   const { t, formatDate } = useLocale();
   const { tint, border } = useTheme().tones.accent;
   const isToday = useToday() === date;
@@ -62,7 +67,7 @@ export function DayCell({ date, day, hasWeekday, onPress }: DayCellProps): React
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

@@ -1,5 +1,5 @@
 import { countDaysBetween, getMultiplier, type HourKind } from '@kilowage/core';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Caption';
 import { Card } from '../../components/Card';
@@ -28,7 +28,13 @@ import { DashboardAlerts } from './DashboardAlerts';
 import { DashboardSuggestions } from './DashboardSuggestions';
 import { TakeHomeCard } from './TakeHomeCard';
 
-function PeriodOverview({ period, days, estimate, goal }: PeriodRecords): ReactElement {
+/** Memoized, because the screen also renders on each change of focus and of query status. */
+const PeriodOverview = memo(function PeriodOverview({
+  period,
+  days,
+  estimate,
+  goal,
+}: PeriodRecords): ReactElement {
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   const profile = useProfile();
@@ -85,7 +91,7 @@ function PeriodOverview({ period, days, estimate, goal }: PeriodRecords): ReactE
       <DashboardSuggestions currentPeriod={period} />
     </>
   );
-}
+});
 
 export function DashboardScreen(): ReactElement {
   const { t } = useLocale();

@@ -6,7 +6,7 @@ import {
   isDateInRange,
   type CalendarDate,
 } from '@kilowage/core';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { LoadState } from '../../components/LoadState';
@@ -57,10 +57,13 @@ export function LogCalendar({
     };
   }
 
-  function openDate(cellDate: CalendarDate): void {
-    onChange(cellDate);
-    onOpenDate(cellDate);
-  }
+  const openDate = useCallback(
+    (cellDate: CalendarDate) => {
+      onChange(cellDate);
+      onOpenDate(cellDate);
+    },
+    [onChange, onOpenDate],
+  );
 
   if (!query.data) return <LoadState {...query} />;
   return (

@@ -1,5 +1,5 @@
 import { getPayPeriod, isDateInRange, type CalendarDate, type DayLog } from '@kilowage/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { MessageCard } from '../../components/MessageCard';
 import { Header } from '../../components/Header';
@@ -38,9 +38,15 @@ export function LogScreen(): ReactElement {
     () => (view === 'list' ? [...(query.data?.days ?? [])].reverse() : []),
     [query.data, view],
   );
-  const openEditor = (editorDate: CalendarDate): void =>
-    navigate('DayEditor', { date: editorDate });
+  const openEditor = useCallback(
+    (editorDate: CalendarDate) => navigate('DayEditor', { date: editorDate }),
+    [navigate],
+  );
   const logNewDay = (): void => openEditor(isDateInRange(today, period) ? today : date);
+  const selectDate = useCallback(
+    (newDate: CalendarDate) => setSelectedDate(newDate === today ? null : newDate),
+    [today],
+  );
   const selectPeriod = (newDate: CalendarDate): void =>
     setSelectedDate(isDateInRange(today, getPayPeriod(profile, newDate)) ? null : newDate);
 
@@ -58,14 +64,8 @@ export function LogScreen(): ReactElement {
       <ScreenList
         data={rows}
         keyExtractor={(day) => day.date}
-        // The key resets the swipe position when the list recycles a row.
         renderItem={({ item }) => (
-          <SwipeableDayRow
-            key={item.date}
-            day={item}
-            onOpen={() => openEditor(item.date)}
-            onDelete={() => setDayToDelete(item)}
-          />
+          <SwipeableDayRow day={item} onOpen={openEditor} onDelete={setDayToDelete} />
         )}
         refreshControl={<SyncRefreshControl />}
       >
@@ -78,12 +78,7 @@ export function LogScreen(): ReactElement {
         {view === 'list' ? (
           <PeriodPicker date={date} period={period} onChange={selectPeriod} />
         ) : (
-          <LogCalendar
-            date={date}
-            period={period}
-            onChange={(newDate) => setSelectedDate(newDate === today ? null : newDate)}
-            onOpenDate={openEditor}
-          />
+          <LogCalendar date={date} period={period} onChange={selectDate} onOpenDate={openEditor} />
         )}
         {query.data ? (
           <PeriodTotalsCard period={query.data.period} estimate={query.data.estimate} />

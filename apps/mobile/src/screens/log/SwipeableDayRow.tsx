@@ -1,5 +1,6 @@
-import type { DayLog } from '@kilowage/core';
-import { useRef, useState, type ReactElement } from 'react';
+import type { CalendarDate, DayLog } from '@kilowage/core';
+import { useRecyclingState } from '@shopify/flash-list';
+import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../../components/Icon';
@@ -12,19 +13,25 @@ import { radius, spacing } from '../../theme/tokens';
 
 interface SwipeableDayRowProps {
   day: DayLog;
-  onOpen(): void;
-  onDelete(): void;
+  onOpen(date: CalendarDate): void;
+  onDelete(day: DayLog): void;
 }
 
-export function SwipeableDayRow({ day, onOpen, onDelete }: SwipeableDayRowProps): ReactElement {
+export const SwipeableDayRow = memo(function SwipeableDayRow({
+  day,
+  onOpen,
+  onDelete,
+}: SwipeableDayRowProps): ReactElement {
   const { t } = useLocale();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The touch that swipes a row also ends as a press on it.
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [day.date]);
+  // The list recycles rows, because mounting a swipeable is slow.
+  useLayoutEffect(() => swipeableRef.current?.reset(), [day.date]);
 
   function requestDeletion(): void {
     swipeableRef.current?.close();
-    onDelete();
+    onDelete(day);
   }
 
   const renderDeleteAction = (): ReactElement => (
@@ -55,15 +62,15 @@ export function SwipeableDayRow({ day, onOpen, onDelete }: SwipeableDayRowProps)
     >
       <DayRow
         day={day}
-        onPress={() => !isSwiped && onOpen()}
+        onPress={() => !isSwiped && onOpen(day.date)}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'delete' && onDelete()
+          nativeEvent.actionName === 'delete' && onDelete(day)
         }
       />
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { marginBottom: spacing.sm, overflow: 'visible' },
