@@ -14,8 +14,11 @@ function createProject(platform) {
     displayName: platform,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/hermesGlobals.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeModules.ts',
+      '<rootDir>/test/setup/consoleGuard.ts',
+    ],
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
