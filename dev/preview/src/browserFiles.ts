@@ -14,7 +14,14 @@ function pickFile(): Promise<PickedFile | null> {
     const resolveSelection = (): void => {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+      resolve(
+        file
+          ? {
+              sizeBytes: file.size,
+              readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+            }
+          : null,
+      );
     };
     input.addEventListener('change', resolveSelection);
     input.addEventListener('cancel', resolveSelection);

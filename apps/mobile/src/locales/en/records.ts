@@ -75,6 +75,8 @@ export const records = {
     causes: {
       readFailed: "That file couldn't be opened. Save it to this phone and try again.",
       tooLarge: 'That file is above %{limit} MB, too large for a backup.',
+      notUtf8:
+        'That file is not a Kilowage backup, or it was re-saved in an encoding other than UTF-8.',
       notBackup: 'That file is not a Kilowage backup. Pick a file made by "Save a backup".',
       newerVersion: 'That backup is from a newer version of Kilowage. Update the app first.',
       damagedFile: 'That backup is damaged: part of it is missing or unreadable.',

@@ -77,6 +77,8 @@ export const records: typeof english = {
     causes: {
       readFailed: 'No se pudo abrir ese archivo. Guárdalo en este teléfono e intenta de nuevo.',
       tooLarge: 'Ese archivo pasa de %{limit} MB, demasiado para un respaldo.',
+      notUtf8:
+        'Ese archivo no es un respaldo de Kilowage, o se guardó con una codificación distinta de UTF-8.',
       notBackup:
         'Ese archivo no es un respaldo de Kilowage. Elige uno creado con "Guardar un respaldo".',
       newerVersion:

@@ -2,7 +2,7 @@ import type { RowKey } from '../database/rowCodec';
 
 /** `rowNumber` is the 1-based position in the backup's `rows`. */
 export type BackupFailure =
-  | { kind: 'tooLarge' | 'notBackup' | 'newerVersion' | 'damagedFile' }
+  | { kind: 'tooLarge' | 'notUtf8' | 'notBackup' | 'newerVersion' | 'damagedFile' }
   | { kind: 'damagedRow'; rowNumber: number; key?: string; fieldPath: string; issueMessage: string }
   | { kind: 'duplicateRow'; rowNumber: number; rowKey: RowKey };
 

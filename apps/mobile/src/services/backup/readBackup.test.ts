@@ -11,7 +11,7 @@ const serializeRows = (rows) => createBackupFile(rows, Date.parse(CREATED_AT)).c
 const validText = serializeRows([profileRow, dayRow]);
 const overrideFields = (fields) => JSON.stringify({ ...JSON.parse(validText), ...fields });
 const readText = (text, sizeBytes = text.length) =>
-  readBackup({ sizeBytes, readText: async () => text });
+  readBackup({ sizeBytes, readBytes: async () => Buffer.from(text) });
 
 test('reads the rows that were written', async () => {
   expect(await readText(validText)).toEqual({ createdAt: CREATED_AT, rows: [profileRow, dayRow] });
@@ -19,9 +19,9 @@ test('reads the rows that were written', async () => {
 
 test('accepts 50 MB, and rejects a larger file without reading it', async () => {
   expect((await readText(validText, 50_000_000)).rows).toHaveLength(2);
-  const file = { sizeBytes: 50_000_001, readText: vi.fn() };
+  const file = { sizeBytes: 50_000_001, readBytes: vi.fn() };
   await expect(readBackup(file)).rejects.toMatchObject({ failure: { kind: 'tooLarge' } });
-  expect(file.readText).not.toHaveBeenCalled();
+  expect(file.readBytes).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -50,6 +50,17 @@ test.each([
 ])('names the damaged row and its field "%s"', async (fieldPath, row) => {
   await expect(readText(serializeRows([profileRow, row]))).rejects.toMatchObject({
     failure: { kind: 'damagedRow', rowNumber: 2, key: row?.key, fieldPath },
+  });
+});
+
+test('reads a file with a byte-order mark', async () => {
+  expect((await readText(`\uFEFF${validText}`)).rows).toEqual([profileRow, dayRow]);
+});
+
+test.each(['latin1', 'utf16le'])('rejects accents that were re-saved as %s', async (encoding) => {
+  const text = serializeRows([createDayEdit(createDay({ note: 'Peña substation' }))]);
+  await expect(readText(Buffer.from(text, encoding))).rejects.toMatchObject({
+    failure: { kind: 'notUtf8' },
   });
 });
 

@@ -16,6 +16,15 @@ const contentSchema = z.object({
 });
 const keySchema = z.object({ key: z.string().max(40) });
 
+/** Drops a byte-order mark. Without `fatal`, another encoding would silently lose its accents. */
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new BackupError({ kind: 'notUtf8' });
+  }
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -66,7 +75,7 @@ export async function readBackup(file: PickedFile): Promise<Backup> {
   if (file.sizeBytes > MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new BackupError({ kind: 'tooLarge' });
   }
-  const document = parseJson(await file.readText());
+  const document = parseJson(decodeText(await file.readBytes()));
   parseDocument(formatSchema, document, 'notBackup');
   const { version } = parseDocument(versionSchema, document, 'damagedFile');
   if (version > BACKUP_VERSION) throw new BackupError({ kind: 'newerVersion' });

@@ -21,7 +21,9 @@ async function restoreRows(client, rows, winner?) {
 async function backUpRows(client) {
   const rows = await client.getAccount().readRecords((records) => records.listAllRows());
   const { content } = createBackupFile(rows, client.services.clock.getTime());
-  return (await readBackup({ sizeBytes: content.length, readText: async () => content })).rows;
+  return (
+    await readBackup({ sizeBytes: content.length, readBytes: async () => Buffer.from(content) })
+  ).rows;
 }
 
 test.each([

@@ -12,7 +12,7 @@ test('a version 1 backup restores with its original totals', async () => {
   const { readRecords, commitEdits } = (await createSignedInClient()).getAccount();
   const { rows } = await readBackup({
     sizeBytes: bytes.length,
-    readText: async () => bytes.toString(),
+    readBytes: async () => bytes,
   });
   await commitEdits(
     planRestore(await readRecords((records) => previewRestore(records, rows)), 'backup'),

@@ -22,11 +22,7 @@ async function pickFile(): Promise<PickedFile | null> {
   if (!asset) return null;
   const file = allocateTemporaryFile('picked');
   await new File(asset.uri).move(file);
-  return {
-    sizeBytes: file.size,
-    // `TextDecoder` drops a byte-order mark, which `File.text` keeps on Android.
-    readText: async () => new TextDecoder().decode(await file.bytes()),
-  };
+  return { sizeBytes: file.size, readBytes: () => file.bytes() };
 }
 
 async function shareTextFile({ fileName, mimeType, content }: TextFile): Promise<void> {

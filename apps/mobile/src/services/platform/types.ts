@@ -31,7 +31,7 @@ export interface HtmlDocument {
 
 export interface PickedFile {
   sizeBytes: number;
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 export interface FileService {
