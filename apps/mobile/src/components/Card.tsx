@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
@@ -7,6 +7,8 @@ import { DIAGONAL_GRADIENT, radius, spacing, type SpacingName } from '../theme/t
 import { Touchable } from './Touchable';
 
 const TINTED_BORDER_WIDTH = 1.5;
+
+const MemoizedGradient = memo(LinearGradient);
 
 export interface CardProps extends Pick<
   ViewProps,
@@ -54,7 +56,7 @@ export function Card({
   const content = (
     <>
       {colors && (
-        <LinearGradient {...DIAGONAL_GRADIENT} colors={colors.gradient} style={styles.gradient} />
+        <MemoizedGradient {...DIAGONAL_GRADIENT} colors={colors.gradient} style={styles.gradient} />
       )}
       {children}
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { fixedColors } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
@@ -13,6 +13,50 @@ interface ChipGroupProps<Value> extends SelectionProps<Value> {
   isPresetRow?: boolean;
 }
 
+interface ChipProps {
+  value: string;
+  label: string;
+  isSelected: boolean;
+  isPresetRow?: boolean;
+  onChange(value: string): void;
+}
+
+const Chip = memo(function Chip({
+  value,
+  label,
+  isSelected,
+  isPresetRow,
+  onChange,
+}: ChipProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Touchable
+      {...(isPresetRow
+        ? { accessibilityState: { selected: isSelected } }
+        : { role: 'radio', 'aria-checked': isSelected })}
+      onPress={() => onChange(value)}
+      style={[
+        styles.chip,
+        isPresetRow ? styles.presetChip : styles.radioChip,
+        {
+          backgroundColor: isSelected ? fixedColors.primary : theme.surface,
+          borderColor: theme.border,
+        },
+      ]}
+    >
+      <Text
+        variant="label"
+        tone="accent"
+        align="center"
+        isCompact={isPresetRow}
+        color={isSelected ? fixedColors.onFill : undefined}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function ChipGroup<Value extends string>({
   label,
   options,
@@ -20,7 +64,6 @@ export function ChipGroup<Value extends string>({
   onChange,
   isPresetRow,
 }: ChipGroupProps<Value>): ReactElement {
-  const theme = useTheme();
   return (
     <Row
       role={isPresetRow ? 'group' : 'radiogroup'}
@@ -28,36 +71,16 @@ export function ChipGroup<Value extends string>({
       wrap={!isPresetRow}
       style={styles.group}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            {...(isPresetRow
-              ? { accessibilityState: { selected: isSelected } }
-              : { role: 'radio', 'aria-checked': isSelected })}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.chip,
-              isPresetRow ? styles.presetChip : styles.radioChip,
-              {
-                backgroundColor: isSelected ? fixedColors.primary : theme.surface,
-                borderColor: theme.border,
-              },
-            ]}
-          >
-            <Text
-              variant="label"
-              tone="accent"
-              align="center"
-              isCompact={isPresetRow}
-              color={isSelected ? fixedColors.onFill : undefined}
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          value={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          isPresetRow={isPresetRow}
+          onChange={onChange}
+        />
+      ))}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
 import { TOUCH_TARGET_SIZE } from '../theme/tokens';
@@ -11,7 +11,11 @@ interface IconBadgeProps {
   size?: number;
 }
 
-export function IconBadge({ icon, tone, size = TOUCH_TARGET_SIZE }: IconBadgeProps): ReactElement {
+export const IconBadge = memo(function IconBadge({
+  icon,
+  tone,
+  size = TOUCH_TARGET_SIZE,
+}: IconBadgeProps): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <Column
@@ -22,4 +26,4 @@ export function IconBadge({ icon, tone, size = TOUCH_TARGET_SIZE }: IconBadgePro
       <Icon name={icon} tone={tone} size={size / 2} />
     </Column>
   );
-}
+});

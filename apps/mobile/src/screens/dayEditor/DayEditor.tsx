@@ -1,5 +1,5 @@
 import { HOUR_KINDS } from '@kilowage/core';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Screen } from '../../components/Screen';
@@ -15,7 +15,11 @@ import { PayPreviewFooter } from './PayPreviewFooter';
 import { RateSetChips } from './RateSetChips';
 import { useDayEditor, type EditorTarget } from './useDayEditor';
 
-export function DayEditor({ initialTarget }: { initialTarget: EditorTarget }): ReactElement {
+export const DayEditor = memo(function DayEditor({
+  initialTarget,
+}: {
+  initialTarget: EditorTarget;
+}): ReactElement {
   const { t } = useLocale();
   const guardRef = useRef<DayFormGuardHandle>(null);
   const editor = useDayEditor(initialTarget, guardRef);
@@ -51,4 +55,4 @@ export function DayEditor({ initialTarget }: { initialTarget: EditorTarget }): R
       <DayFormGuard ref={guardRef} control={control} />
     </Screen>
   );
-}
+});

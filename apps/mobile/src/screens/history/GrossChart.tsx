@@ -1,5 +1,5 @@
 import { formatCurrency, getYear, type PeriodSummary, type YearSummary } from '@kilowage/core';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Caption } from '../../components/Caption';
 import { Card } from '../../components/Card';
@@ -20,7 +20,7 @@ import {
 const DATE_LABEL_WIDTH = 64;
 const LABEL_HEIGHT = 20;
 
-export function GrossChart({
+export const GrossChart = memo(function GrossChart({
   periods,
   averageGross,
 }: Pick<YearSummary, 'periods' | 'averageGross'>): ReactElement {
@@ -144,7 +144,7 @@ export function GrossChart({
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   valueAxis: { height: PLOT_HEIGHT + 16, marginTop: -8 },
