@@ -4,7 +4,8 @@ import {
   DEDUCTION_VALUE_KINDS,
   deductionSettingsSchema,
   DUES_MODES,
-  type DecimalString, type DeductionSettings,
+  type DecimalString,
+  type DeductionSettings,
   type NamedDeduction,
 } from '@kilowage/core';
 import { z } from 'zod';
@@ -35,8 +36,11 @@ export const deductionsFormSchema = z
 
 export type DeductionsForm = SchemaForm<typeof deductionsFormSchema>;
 
-export function formatDeductionInput(mode: DeductionSettings['duesMode'], value: DecimalString): string {
-return mode === 'pctGross' ? value : formatMoneyInput(value);
+export function formatDeductionInput(
+  mode: DeductionSettings['duesMode'],
+  value: DecimalString,
+): string {
+  return mode === 'pctGross' ? value : formatMoneyInput(value);
 }
 
 export function useDeductionsForm(settings: DeductionSettings): DeductionsForm {
