@@ -83,7 +83,7 @@ test('rejects and shares nothing when rendering fails', async () => {
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-test('reads a picked file without its byte-order mark', async () => {
+test('reads the size and bytes of a picked file', async () => {
   const pickedFile = await pickFileWithContent('\uFEFF"ñ"');
 
   expect(pickedFile.sizeBytes).toBe(7);
