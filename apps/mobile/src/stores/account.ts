@@ -58,7 +58,7 @@ export async function openAccount(options: AccountOptions): Promise<Account | nu
     }
   }
 
-  const { requestSync } = startSyncEngine({
+  const { requestSync, forceSync } = startSyncEngine({
     ...options,
     onActivity: syncStore.setState,
     // The profile is published before lastPulledAt, which would otherwise open Onboarding.
@@ -92,7 +92,7 @@ export async function openAccount(options: AccountOptions): Promise<Account | nu
 
     async syncNow() {
       await database.write(({ queue }) => queue.clearRejections()).catch(reportStorageFailure);
-      await requestSync();
+      await forceSync();
     },
 
     async restoreConflict({ changeId, entity, key, data }) {

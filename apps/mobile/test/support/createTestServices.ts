@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { AxiosError } from 'axios';
 import type { PlatformServices, SqlConnection } from '../../src/services/platform/types';
 import { createFakeApi, type FakeApi } from '../fakeApi/createFakeApi';
 import { openSqliteConnection } from '../setup/sqliteConnection';
@@ -35,11 +36,17 @@ export function createTestServices({
   const connectivityListeners = new Set<(isConnected: boolean) => void>();
   const foregroundListeners = new Set<() => void>();
   let isConnected = true;
+  let isReportedConnected = true;
   let failurePattern: RegExp | undefined;
 
   function checkStatement(sql: string) {
     if (failurePattern?.test(sql)) throw new Error('disk I/O error');
     return sql;
+  }
+
+  function reportConnectivity(isNowConnected: boolean) {
+    isReportedConnected = isNowConnected;
+    connectivityListeners.forEach((listener) => listener(isNowConnected));
   }
 
   const services: PlatformServices = {
@@ -53,14 +60,21 @@ export function createTestServices({
     }),
     connectivity: {
       subscribe(listener) {
-        listener(isConnected);
+        listener(isReportedConnected);
         return addListener(connectivityListeners, listener);
       },
     },
     lifecycle: { subscribeToForeground: (listener) => addListener(foregroundListeners, listener) },
     clock: api.clock,
     generateUuid: () => randomUUID(),
-    http: { baseUrl: 'https://api.kilowage.invalid', timeoutMs: 15_000, adapter: api.adapter },
+    http: {
+      baseUrl: 'https://api.kilowage.invalid',
+      timeoutMs: 15_000,
+      adapter: (config) =>
+        isConnected
+          ? api.adapter(config)
+          : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)),
+    },
     ...overrides,
   };
 
@@ -68,10 +82,12 @@ export function createTestServices({
     services,
     api,
     connection,
-    /** Sets what the device reports. `api.isOffline` decides whether a request fails. */
+    /** Changes only what the platform reports. */
+    reportConnectivity,
+    /** Changes both the device's network and what the platform reports. */
     setConnected(isNowConnected: boolean) {
       isConnected = isNowConnected;
-      connectivityListeners.forEach((listener) => listener(isConnected));
+      reportConnectivity(isNowConnected);
     },
     enterForeground: () => foregroundListeners.forEach((listener) => listener()),
     countListeners: () => connectivityListeners.size + foregroundListeners.size,

@@ -20,7 +20,7 @@ async function prepareFirstSync() {
     rows.storeChange(createDayChange({ date: addDays(TODAY, index) }));
   rows.storeChange(createChange(createProfileEdit(createProfile())));
   const client = createTestClient({ api });
-  client.setConnected(false);
+  client.reportConnectivity(false);
   await client.getSession().signIn(CREDENTIALS);
   return client;
 }
@@ -29,7 +29,7 @@ test('reports the progress of each page', async () => {
   const client = await prepareFirstSync();
   const counts = new Set();
   client.getAccount().syncStore.subscribe(({ transferredCount }) => counts.add(transferredCount));
-  client.setConnected(true);
+  client.reportConnectivity(true);
   await flushPromises();
   expect([...counts]).toEqual([0, 2, 4, 5]);
   expect(Date.parse(client.getSyncState().lastPulledAt)).toBe(client.api.clock.getTime());
@@ -41,7 +41,7 @@ test('never publishes a completed pull before its profile', async () => {
   client.getAccount().syncStore.subscribe(({ lastPulledAt }) => {
     if (lastPulledAt) profiles.add(client.getRecordState().profile);
   });
-  client.setConnected(true);
+  client.reportConnectivity(true);
   await flushPromises();
   expect([...profiles]).toEqual([createProfile()]);
 });
@@ -52,7 +52,7 @@ test('resumes an interrupted pull after the last stored page', async () => {
   const removeInterceptor = api.interceptRoute('GET /sync', (runRoute, { query }) =>
     query.since ? 'offline' : runRoute(),
   );
-  client.setConnected(true);
+  client.reportConnectivity(true);
   await flushPromises();
   expect(await client.listRows()).toHaveLength(2);
   expect(client.getSyncState().lastPulledAt).toBeNull();
@@ -68,7 +68,7 @@ test('resumes an interrupted pull after the last stored page', async () => {
 test('does not advance the cursor past a page that failed to store', async () => {
   const client = await prepareFirstSync();
   const stopFailing = client.failStatements(/INTO entity_rows/);
-  client.setConnected(true);
+  client.reportConnectivity(true);
   await flushPromises();
   expect(client.getSyncState()).toMatchObject({ status: 'error', lastPulledAt: null });
   stopFailing();

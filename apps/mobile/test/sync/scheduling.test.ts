@@ -36,7 +36,21 @@ test('coalesces the triggers during a run into one further run', async () => {
   expect(client.api.listRequests('GET /sync')).toHaveLength(2);
 });
 
-test('starts and saves without a request while disconnected', async () => {
+test.each([
+  ['a manual request', (client) => client.syncNow()],
+  ['a return to the foreground', (client) => client.enterForeground()],
+])('syncs on %s despite a stale report of no connection', async (_name, runTrigger) => {
+  const client = await createSignedInClient();
+  client.reportConnectivity(false);
+  await client.saveDay();
+  await flushPromises();
+  expect(client.getSyncState()).toMatchObject({ status: 'offline', pendingCount: 1 });
+  await runTrigger(client);
+  await flushPromises();
+  expect(client.getSyncState()).toMatchObject({ status: 'idle', failure: null, pendingCount: 0 });
+});
+
+test('starts and saves while disconnected', async () => {
   const client = await createSignedInClient();
   await client.completeOnboarding();
   await client.syncNow();

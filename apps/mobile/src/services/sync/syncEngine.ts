@@ -27,6 +27,8 @@ export interface SyncEngineOptions extends Pick<SyncContext, 'api' | 'database'>
 export interface SyncEngine {
   /** Resolves when a run that began after this call has ended. It never rejects. */
   requestSync(): Promise<void>;
+  /** Like `requestSync`, but also when the platform reports no connection: that report can be stale. */
+  forceSync(): Promise<void>;
 }
 
 const OFFLINE_ACTIVITY: Partial<SyncActivity> = {
@@ -106,9 +108,14 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     return (activeLoop ??= runLoop());
   }
 
-  if (signal.aborted) return { requestSync };
+  function forceSync(): Promise<void> {
+    if (isConnected === false) isConnected = undefined;
+    return requestSync();
+  }
+
+  if (signal.aborted) return { requestSync, forceSync };
   const subscriptions = [
-    services.lifecycle.subscribeToForeground(() => void requestSync()),
+    services.lifecycle.subscribeToForeground(() => void forceSync()),
     services.connectivity.subscribe((isNowConnected) => {
       if (isNowConnected === isConnected) return;
       isConnected = isNowConnected;
@@ -121,5 +128,5 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     for (const unsubscribe of subscriptions) unsubscribe();
   });
 
-  return { requestSync };
+  return { requestSync, forceSync };
 }
