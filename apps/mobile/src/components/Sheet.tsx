@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../locales/LocaleContext';
 import { useTheme } from '../theme/ThemeContext';
 import { contentWidthStyle, radius, spacing } from '../theme/tokens';
+import { InputScrollProvider } from './form/InputScrollProvider';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { Column } from './Layout';
@@ -65,7 +66,7 @@ export function Sheet({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {children}
+          <InputScrollProvider scrollViewRef={scrollProps.ref}>{children}</InputScrollProvider>
         </ScrollView>
         {Boolean(footer) && <Column style={styles.footer}>{footer}</Column>}
       </Animated.View>

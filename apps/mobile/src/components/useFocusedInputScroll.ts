@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 type FocusedInputScrollProps = Pick<ScrollViewProps, 'innerViewRef' | 'onLayout'> & {
-  ref?: RefObject<ScrollView | null>;
+  ref: RefObject<ScrollView | null>;
 };
 
 /**
@@ -28,6 +28,6 @@ export function useFocusedInputScroll(): FocusedInputScrollProps {
     );
   }
 
-  if (Platform.OS !== 'ios') return {};
+  if (Platform.OS !== 'ios') return { ref: scrollViewRef };
   return { ref: scrollViewRef, innerViewRef: contentRef, onLayout: centerFocusedInput };
 }

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Button, type ButtonProps } from '../../components/Button';
-import { ScrollToInputContext } from '../../components/form/InputScrollProvider';
 import { Sheet } from '../../components/Sheet';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ActionButton } from './ActionButton';
@@ -42,8 +41,7 @@ export function FormSheet<Values extends FieldValues, Output>(
         </>
       }
     >
-      {/* The sheet's inputs must not scroll the screen behind it. */}
-      <ScrollToInputContext value={null}>{children}</ScrollToInputContext>
+      {children}
       {removeButton && (
         <Button {...removeButton} variant="link" tone="danger" icon="trash-outline" />
       )}
