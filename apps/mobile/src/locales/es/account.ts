@@ -3,7 +3,7 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   auth: {
     tagline: 'Conoce tu cheque antes del día de pago.',
-    privacy: 'Sin rastreo de ubicación. Nada va a tu empleador.',
+    privacy: 'Sin rastreo de ubicación. Nada se envía a tu empleador.',
     email: 'Correo',
     password: 'Contraseña',
     currentPassword: 'Contraseña actual',
@@ -73,14 +73,15 @@ export const account: typeof english = {
   sync: {
     title: 'Sincronización',
     syncNow: 'Sincronizar',
-    offlineBanner: 'Sin conexión – cambios guardados en este teléfono',
+    offlineBanner: 'Sin conexión – se guarda en el teléfono',
     statusTitle: 'Estado: %{status}',
     statuses: { idle: 'Al día', syncing: 'En curso', offline: 'Sin conexión', error: 'Error' },
     lastSyncToday: 'Sincronizado hoy, %{time}',
     lastSync: 'Sincronizado el %{date}, %{time}',
     neverSynced: 'Sin sincronizar desde que iniciaste sesión',
     pendingCount: { one: '1 cambio pendiente', other: '%{count} cambios pendientes' },
-    footnote: 'Todo se guarda primero en este teléfono y se sincroniza solo cuando hay conexión.',
+    footnote:
+      'Todo se guarda primero en este teléfono y se sincroniza automáticamente cuando hay conexión.',
     firstSyncTitle: 'Obteniendo tus registros',
     firstSyncStart: 'Revisando tu cuenta…',
     firstSyncProgress: 'Registros descargados: %{total}',
@@ -102,6 +103,6 @@ export const account: typeof english = {
     },
     deletedVersion: 'Eliminado',
     keepVersion: 'Dejar así',
-    restoreVersion: 'Recuperar el reemplazado',
+    restoreVersion: 'Recuperar el otro',
   },
 };

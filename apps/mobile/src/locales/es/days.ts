@@ -19,7 +19,7 @@ export const days: typeof english = {
     grossChange: 'El bruto estimado es %{before}. Con las tarifas actuales sería %{after}.',
     note: 'Nota (opcional)',
     previewGross: 'Bruto %{amount}',
-    flatDeductionsExcluded: 'Sin deducciones por período',
+    flatDeductionsExcluded: 'Sin deducciones fijas',
     move: 'Mover a otra fecha',
     moved: 'Se movió al %{date}',
     dateOccupied: 'El %{date} ya está registrado. Elige una fecha libre.',

@@ -32,8 +32,8 @@ export const profile: typeof english = {
       semimonthly: 'Quincenal, desde el 1 y el 16',
     },
     currentPeriod: 'Período de pago actual',
-    nextPeriod: '%{schedule}. El siguiente es %{period}.',
-    regroupHint: 'Un nuevo calendario reagrupa tu historial. Ningún día cambia.',
+    nextPeriod: '%{schedule}. Siguiente: %{period}.',
+    regroupHint: 'Cambiar el período reagrupa tu historial. Ningún día cambia.',
   },
   rates: {
     title: 'Tarifas',
@@ -43,8 +43,8 @@ export const profile: typeof english = {
     kindMultiplier: 'Factor de %{kind}',
     baseRate: 'Tarifa base',
     kindBaseRate: 'Tarifa base de %{kind}',
-    followsRegular: 'Sigue a la regular',
-    ownBaseRate: 'Bórrala para seguir a la regular',
+    followsRegular: 'Igual a la regular',
+    ownBaseRate: 'Bórrala para usar la regular',
     snapshotHint: 'Los días ya guardados conservan sus tarifas.',
   },
   rateSets: {
@@ -100,12 +100,12 @@ export const profile: typeof english = {
   deductions: {
     withholding: 'Retenciones',
     useStandardFica: 'Usar %{percent} para FICA',
-    openCalculator: 'Calcular con un talón de pago',
+    openCalculator: 'Calcular con un talón',
     calculatorTitle: 'Desde un talón de pago',
     calculatorSubmit: 'Usar estos porcentajes',
     duesValue: 'Monto de la cuota',
     mode: 'Cómo se descuenta',
-    modes: { none: 'No', pctGross: 'Porcentaje', perHour: 'Por hora', flatPerPeriod: 'Fija' },
+    modes: { none: 'No', pctGross: '% bruto', perHour: 'Por hora', flatPerPeriod: 'Fija' },
     units: { pctGross: '% del bruto gravable', perHour: 'por hora', flatPerPeriod: 'por período' },
     valueByMode: {
       pctGross: '%{value} del bruto gravable',

@@ -13,7 +13,7 @@ export const records: typeof english = {
       csv: 'Una fila por día, para Excel',
     },
     emptyTitle: 'Nada que exportar',
-    emptyMessage: 'Primero registra un día en %{name}.',
+    emptyMessage: 'Primero registra un día en esas fechas (%{name}).',
     failed: 'No se pudo crear el archivo. Revisa el espacio libre e intenta de nuevo.',
     footnote: 'El archivo solo va adonde tú lo envíes.',
   },

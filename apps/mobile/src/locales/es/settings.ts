@@ -29,7 +29,7 @@ export const settings: typeof english = {
     },
     privacy: {
       title: 'Quién lo ve',
-      body: 'Nada va a tu empleador, a tu sindicato ni a anunciantes. Solo tú y quienes administran el servidor pueden acceder a tus registros. La app nunca pide tu ubicación, tus contactos ni tu cámara.',
+      body: 'Nada se envía a tu empleador, a tu sindicato ni a anunciantes. Solo tú y quienes administran el servidor pueden acceder a tus registros. La app nunca pide tu ubicación, tus contactos ni tu cámara.',
     },
   },
 };
