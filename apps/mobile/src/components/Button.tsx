@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import { fixedColors, type Tone } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
@@ -11,6 +11,7 @@ import {
   TOUCH_TARGET_SIZE,
 } from '../theme/tokens';
 import type { TextVariant } from '../theme/typography';
+import { IsOnTintedCardContext } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -42,6 +43,7 @@ interface ButtonAppearance {
 function useButtonAppearance(variant: ButtonVariant, tone: Tone): ButtonAppearance {
   const theme = useTheme();
   const { text: color, tint } = theme.tones[tone];
+  const tintedFill = useContext(IsOnTintedCardContext) ? theme.translucentSurface : tint;
   const filled = { color: fixedColors.onFill, textVariant: 'heading' } as const;
   switch (variant) {
     case 'primary':
@@ -57,7 +59,7 @@ function useButtonAppearance(variant: ButtonVariant, tone: Tone): ButtonAppearan
       return {
         color,
         textVariant: 'label',
-        style: { minHeight: TOUCH_TARGET_SIZE, backgroundColor: tint },
+        style: { minHeight: TOUCH_TARGET_SIZE, backgroundColor: tintedFill },
       };
     case 'link':
       return {

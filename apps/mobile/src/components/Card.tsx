@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
@@ -7,6 +7,9 @@ import { DIAGONAL_GRADIENT, radius, spacing, type SpacingName } from '../theme/t
 import { Touchable } from './Touchable';
 
 const TINTED_BORDER_WIDTH = 1.5;
+
+/** A second tint over a card's gradient would take text below a contrast of 4.5:1. */
+export const IsOnTintedCardContext = createContext(false);
 
 const MemoizedGradient = memo(LinearGradient);
 
@@ -54,12 +57,12 @@ export function Card({
     style,
   ];
   const content = (
-    <>
+    <IsOnTintedCardContext value={tone !== undefined}>
       {colors && (
         <MemoizedGradient {...DIAGONAL_GRADIENT} colors={colors.gradient} style={styles.gradient} />
       )}
       {children}
-    </>
+    </IsOnTintedCardContext>
   );
   return onPress ? (
     <Touchable {...props} style={cardStyle} onPress={onPress}>

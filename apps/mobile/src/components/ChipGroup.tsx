@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     minWidth: TOUCH_TARGET_SIZE,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.xs,
   },
 });

@@ -2,12 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { CONTROL_HEIGHT, spacing } from '../theme/tokens';
+import { useIsNarrowWindow } from '../theme/useIsNarrowWindow';
 import { Caption } from './Caption';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const NARROW_BADGE_SIZE = 34;
 
 interface ListRowProps {
   title: string;
@@ -29,9 +32,10 @@ export function ListRow({
   accessory,
   onPress,
 }: ListRowProps): ReactElement {
+  const badgeSize = useIsNarrowWindow() ? NARROW_BADGE_SIZE : undefined;
   const content = (
     <>
-      {icon && <IconBadge icon={icon} tone={tone} />}
+      {icon && <IconBadge icon={icon} tone={tone} size={badgeSize} />}
       <Column flex>
         <Text variant="label" tone={titleTone}>
           {title}

@@ -17,7 +17,7 @@ export function CenteredMessage({ icon, tone, title, message }: MessageProps): R
   return (
     <Column gap="sm" align="center">
       <IconBadge icon={icon} tone={tone} size={64} />
-      <Text role="heading" variant="title" align="center">
+      <Text role="heading" aria-level={1} variant="title" align="center">
         {title}
       </Text>
       <Text tone="neutral" align="center">

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { radius, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { Caption } from './Caption';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -52,7 +52,7 @@ export function Pager<Value>({
     </>
   );
   return (
-    <Card padding="xs">
+    <Card padding="xs" style={{ borderRadius: radius.sheet }}>
       <Row gap="xs">
         {renderArrow(previous, 'chevron-back')}
         {onPressTitle ? (

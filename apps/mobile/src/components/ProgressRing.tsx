@@ -2,19 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import { useTheme } from '../theme/ThemeContext';
+import { useIsNarrowWindow } from '../theme/useIsNarrowWindow';
 import { Column } from './Layout';
 
-const SIZE = 184;
-const STROKE_WIDTH = 17;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = {
-  cx: SIZE / 2,
-  cy: SIZE / 2,
-  r: RADIUS,
-  strokeWidth: STROKE_WIDTH,
-  fill: 'none',
-};
+const REGULAR_RING = { size: 184, strokeWidth: 17 };
+const NARROW_RING = { size: 148, strokeWidth: 12 };
 
 export function ProgressRing({
   percent,
@@ -24,17 +16,25 @@ export function ProgressRing({
   children: ReactNode;
 }): ReactElement {
   const { fill, tint } = useTheme().tones.goal;
+  const { size, strokeWidth } = useIsNarrowWindow() ? NARROW_RING : REGULAR_RING;
+  const radius = (size - strokeWidth) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
   return (
-    <Column align="center" justify="center" style={styles.container}>
+    <Column
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, padding: strokeWidth + 10, alignSelf: 'center' }}
+    >
       <View aria-hidden style={styles.ring}>
-        <Svg width={SIZE} height={SIZE}>
-          <Circle {...CIRCLE_PROPS} stroke={tint} />
+        <Svg width={size} height={size}>
+          <Circle {...circleProps} stroke={tint} />
           {percent > 0 && (
             <Circle
-              {...CIRCLE_PROPS}
+              {...circleProps}
               stroke={fill}
               strokeLinecap="round"
-              strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
+              strokeDasharray={[(circumference * percent) / 100, circumference]}
             />
           )}
         </Svg>
@@ -45,6 +45,5 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  container: { width: SIZE, height: SIZE, padding: STROKE_WIDTH + 10, alignSelf: 'center' },
   ring: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },
 });

@@ -6,6 +6,7 @@ export function SectionLabel({ label }: { label: string }): ReactElement {
   return (
     <Text
       role="heading"
+      aria-level={2}
       variant="caption"
       weight="semibold"
       tone="neutral"

@@ -45,7 +45,11 @@ export function Sheet({
   return (
     <Overlay label={title} variant="sheet" onDismiss={requestClose}>
       <Animated.View
-        style={[styles.sheet, { backgroundColor: theme.surface, paddingBottom }, slideStyle]}
+        style={[
+          styles.sheet,
+          { backgroundColor: theme.sheet, boxShadow: `0 0 0 1px ${theme.border}`, paddingBottom },
+          slideStyle,
+        ]}
       >
         <Column style={styles.header}>
           <Header
@@ -68,7 +72,9 @@ export function Sheet({
         >
           <InputScrollProvider scrollViewRef={scrollProps.ref}>{children}</InputScrollProvider>
         </ScrollView>
-        {Boolean(footer) && <Column style={styles.footer}>{footer}</Column>}
+        {Boolean(footer) && (
+          <Column style={[styles.footer, { borderColor: theme.border }]}>{footer}</Column>
+        )}
       </Animated.View>
       {discardDialog}
     </Overlay>
@@ -92,7 +98,8 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    borderTopWidth: 1,
   },
 });

@@ -17,7 +17,7 @@ export function Tag({ label, tone }: { label: string; tone: Tone }): ReactElemen
         maxWidth: '100%',
       }}
     >
-      <Text variant="small" weight="semibold" tone={tone}>
+      <Text variant="small" weight="semibold" tone={tone} numberOfLines={1}>
         {label}
       </Text>
     </View>

@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radius.field,
     backgroundColor: fixedColors.toast,
+    boxShadow: fixedColors.toastShadow,
   },
   passive: { pointerEvents: 'none' },
   message: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md + 2 },

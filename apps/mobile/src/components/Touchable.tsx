@@ -17,7 +17,8 @@ export function Touchable({ style, onPress, ...props }: TouchableProps): ReactEl
       style={({ pressed }) => [
         style,
         pressed && { opacity: 0.65 },
-        props.disabled && { opacity: 0.45 },
+        // A selection that cannot be cleared still reads as selected.
+        props.disabled && !props['aria-checked'] && { opacity: 0.45 },
       ]}
       onPress={() => {
         playHaptic();

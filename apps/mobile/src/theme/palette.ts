@@ -5,7 +5,7 @@ const TONE_COLORS = {
   success: { fill: '#30C85A', light: '#116B31', dark: '#5EE083' },
   extras: { fill: '#8B5CF6', light: '#6633CC', dark: '#BDA2FF' },
   goal: { fill: '#6366F1', light: '#4740D4', dark: '#A9A6FF' },
-  danger: { fill: '#FF3B30', light: '#C21E14', dark: '#FF7B73' },
+  danger: { fill: '#FF3B30', light: '#C21E14', dark: '#FF8F88' },
   neutral: { fill: '#8E8E93', light: '#5C5C64', dark: '#B0B0B7' },
 };
 
@@ -25,6 +25,8 @@ export interface Theme {
   isDark: boolean;
   background: string;
   surface: string;
+  /** The background of a sheet, on which cards stay distinct. */
+  sheet: string;
   /** A surface that lies on a track, such as the selected segment. */
   raisedSurface: string;
   translucentSurface: string;
@@ -44,7 +46,8 @@ export const fixedColors = {
   destructive: '#D92C21',
   onFill: '#FFFFFF',
   switchOn: '#22A447',
-  toast: '#2C2C30',
+  toast: '#3A3A40',
+  toastShadow: '0 6px 20px #00000059',
   toastAction: '#8CC4FF',
   logoGradient: ['#0A84FF', '#5B4BE8'],
   logoBolt: '#FFD43B',
@@ -79,6 +82,7 @@ export const lightTheme: Theme = {
   isDark: false,
   background: '#F6F6FA',
   surface: '#FFFFFF',
+  sheet: '#F6F6FA',
   raisedSurface: '#FFFFFF',
   translucentSurface: '#FFFFFFD9',
   text: '#1C1C1E',
@@ -93,7 +97,8 @@ export const darkTheme: Theme = {
   isDark: true,
   background: '#000000',
   surface: '#1C1C1E',
-  raisedSurface: '#48484C',
+  sheet: '#242427',
+  raisedSurface: '#5A5A60',
   translucentSurface: '#1C1C1ED9',
   text: '#FFFFFF',
   border: '#FFFFFF1F',

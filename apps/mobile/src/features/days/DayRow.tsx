@@ -54,13 +54,17 @@ export function DayRow({ day, ...cardProps }: DayRowProps): ReactElement {
               {listHourLabels(t, day).map(({ kind, label }) => (
                 <Tag key={kind} tone={kind} label={label} />
               ))}
-              {ratesLabel ? <Tag tone="goal" label={ratesLabel} /> : null}
             </Row>
             <Text variant="heading" isTabular isCompact>
               {formatCurrency(calculateDayGross(day))}
             </Text>
           </Row>
           <Row>
+            {ratesLabel ? (
+              <Column style={{ maxWidth: '50%' }}>
+                <Tag tone="goal" label={ratesLabel} />
+              </Column>
+            ) : null}
             <Caption flex numberOfLines={1}>
               {details}
             </Caption>

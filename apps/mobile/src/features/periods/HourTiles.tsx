@@ -11,6 +11,8 @@ import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/LocaleContext';
+import { spacing } from '../../theme/tokens';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 interface HourTilesProps {
   estimate: PayEstimate;
@@ -20,15 +22,15 @@ interface HourTilesProps {
 
 export function HourTiles({ estimate, getKindDetail }: HourTilesProps): ReactElement {
   const { t } = useLocale();
+  const paddingHorizontal = useIsNarrowWindow() ? spacing.sm : spacing.md;
   return (
     <Row align="stretch">
       {HOUR_KINDS.map((kind) => (
         <Card
           key={kind}
           tone={kind}
-          padding="md"
           testID={`${kind}-tile`}
-          style={{ flex: 1, paddingVertical: 10 }}
+          style={{ flex: 1, paddingVertical: 10, paddingHorizontal }}
         >
           <Text variant="caption" weight="semibold" tone={kind} isCompact>
             {`${t(`hourKinds.${kind}`)} ${getKindDetail?.(kind) ?? ''}`.trim()}

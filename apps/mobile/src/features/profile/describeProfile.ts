@@ -31,7 +31,7 @@ export function describeRates(t: Translate, rates: HourlyRates): string {
   return joinDetails([
     formatHourlyRate(rates.regRate),
     ...OVERTIME_KINDS.map(
-      (kind) => `${t(`hourKinds.${kind}`)} ${formatMultiplier(rates[`${kind}Mult`])}`,
+      (kind) => `${t(`hourKinds.${kind}`)}\u00A0${formatMultiplier(rates[`${kind}Mult`])}`,
     ),
   ]);
 }

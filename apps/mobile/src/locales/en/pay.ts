@@ -86,7 +86,7 @@ export const pay = {
     chartTitle: 'Gross per period',
     chartHint: 'Tap a bar for its dates and amount',
     average: 'Average %{amount}',
-    averageLegend: '- - Average',
+    averageLegend: 'Average',
     extras: 'Extras',
     barLabel: '%{period}: %{amount} estimated gross',
     yearPart: '%{amount} in %{year}',

@@ -25,7 +25,7 @@ export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
       <Column justify="center" gap="md" style={styles.content}>
         <Column align="center" gap="xs" style={styles.brand}>
           <Logo size={88} />
-          <Text role="heading" variant="display" align="center" style={styles.title}>
+          <Text role="heading" aria-level={1} variant="display" align="center" style={styles.title}>
             {title}
           </Text>
           <Text variant="heading" weight="regular" tone="neutral" align="center">

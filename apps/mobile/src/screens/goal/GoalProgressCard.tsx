@@ -19,6 +19,7 @@ import { useProfile } from '../../hooks/storeContexts';
 import { useLocale } from '../../locales/LocaleContext';
 import { formatPercent } from '../../locales/units';
 import type { PeriodRecords } from '../../services/records/recordQueries';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 interface GoalProgressCardProps {
   /** Undefined while the target is empty or invalid. */
@@ -32,6 +33,7 @@ export function GoalProgressCard({
 }: GoalProgressCardProps): ReactElement {
   const { t } = useLocale();
   const profile = useProfile();
+  const padding = useIsNarrowWindow() ? 'md' : 'xl';
   const progress = goal && calculateGoalProgress(goal, estimate);
 
   function explainRemainder({ type, remaining }: GoalProgress): string {
@@ -51,7 +53,7 @@ export function GoalProgressCard({
   }
 
   return (
-    <Card tone="goal" padding="xl" gap="sm" testID="goal-progress">
+    <Card tone="goal" padding={padding} gap="sm" testID="goal-progress">
       <ProgressRing percent={progress?.percent ?? 0}>
         <Figure variant="hero" align="center" value={formatPercent(progress?.percent ?? 0)} />
         {progress && (

@@ -28,6 +28,22 @@ function stackSegments(estimate: PayEstimate, pixelsPerDollar: number): BarSegme
   return segments;
 }
 
+export function AverageLine({ width, y }: { width: number; y: number }): ReactElement {
+  const { text } = useTheme();
+  return (
+    <Line
+      x1={0}
+      x2={width}
+      y1={y}
+      y2={y}
+      stroke={text}
+      strokeOpacity={0.7}
+      strokeWidth={1.5}
+      strokeDasharray={[4, 3]}
+    />
+  );
+}
+
 interface ChartBarsProps {
   periods: readonly PeriodSummary[];
   width: number;
@@ -46,7 +62,7 @@ export function ChartBars({
   average,
   selectedIndex,
 }: ChartBarsProps): ReactElement {
-  const { tones, border, text } = useTheme();
+  const { tones, border } = useTheme();
   const pixelsPerDollar = PLOT_HEIGHT / axisMaximum;
   const barWidth = slotWidth * BAR_WIDTH_RATIO;
   const averageY = PLOT_HEIGHT - average * pixelsPerDollar;
@@ -70,15 +86,7 @@ export function ChartBars({
           ))}
         </G>
       ))}
-      <Line
-        x1={0}
-        x2={width}
-        y1={averageY}
-        y2={averageY}
-        stroke={text}
-        strokeOpacity={0.7}
-        strokeDasharray={[4, 3]}
-      />
+      <AverageLine width={width} y={averageY} />
     </Svg>
   );
 }

@@ -1,6 +1,7 @@
 import { formatCurrency, getYear, type PeriodSummary, type YearSummary } from '@kilowage/core';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 import { Caption } from '../../components/Caption';
 import { Card } from '../../components/Card';
 import { Column, Row, SplitRow } from '../../components/Layout';
@@ -8,7 +9,7 @@ import { LegendLabel } from '../../components/LegendLabel';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../locales/LocaleContext';
-import { CHART_SERIES, ChartBars } from './ChartBars';
+import { AverageLine, CHART_SERIES, ChartBars } from './ChartBars';
 import {
   calculateAxisMaximum,
   formatAxisLabel,
@@ -74,7 +75,7 @@ export const GrossChart = memo(function GrossChart({
     <Card gap="md" testID="gross-chart">
       <Column>
         <SplitRow>
-          <Text role="heading" variant="heading">
+          <Text role="heading" aria-level={2} variant="heading">
             {t('history.chartTitle')}
           </Text>
           <Text variant="caption" weight="semibold">
@@ -89,7 +90,7 @@ export const GrossChart = memo(function GrossChart({
           <Caption>{t('history.chartHint')}</Caption>
         )}
       </Column>
-      <Row align="flex-start">
+      <Row align="flex-start" style={styles.plot}>
         <Column aria-hidden justify="space-between" align="flex-end" style={styles.valueAxis}>
           {[axisMaximum, axisMaximum / 2, 0].map((value) => (
             <Caption key={value} variant="small" isCompact>
@@ -140,13 +141,19 @@ export const GrossChart = memo(function GrossChart({
             label={t(series === 'extras' ? 'history.extras' : `hourKinds.${series}`)}
           />
         ))}
-        <Text variant="caption">{t('history.averageLegend')}</Text>
+        <Row gap="xs">
+          <Svg aria-hidden width={11} height={2}>
+            <AverageLine width={11} y={1} />
+          </Svg>
+          <Text variant="caption">{t('history.averageLegend')}</Text>
+        </Row>
       </Row>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
+  plot: { marginTop: 6 },
   valueAxis: { height: PLOT_HEIGHT + 16, marginTop: -8 },
   dateLabel: { position: 'absolute', top: PLOT_HEIGHT + 2, width: DATE_LABEL_WIDTH },
   touchTargets: { position: 'absolute', inset: 0, flexDirection: 'row' },

@@ -12,6 +12,7 @@ import { SyncRefreshControl } from '../../features/sync/SyncRefreshControl';
 import { useToday } from '../../hooks/storeContexts';
 import { useLoggedYears, useYearRecords } from '../../hooks/usePayRecords';
 import { useLocale } from '../../locales/LocaleContext';
+import { useRootNavigation } from '../../navigation/routes';
 import { GrossChart } from './GrossChart';
 import { PeriodRow } from './PeriodRow';
 import { YearCard } from './YearCard';
@@ -19,7 +20,9 @@ import { YearPicker } from './YearPicker';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useLocale();
-  const currentYear = getYear(useToday());
+  const { navigate } = useRootNavigation();
+  const today = useToday();
+  const currentYear = getYear(today);
   // Null follows today into a new year.
   const [selectedYear, setSelectedYear] = useState<number | null>(null);
   const year = selectedYear ?? currentYear;
@@ -68,7 +71,13 @@ export function HistoryScreen(): ReactElement {
             title={t('history.emptyTitle')}
             message={t('history.emptyMessage', { year: records.year })}
           >
-            {latestLoggedYear !== undefined && (
+            {latestLoggedYear === undefined ? (
+              <Button
+                icon="add"
+                label={t('dayEditor.newTitle')}
+                onPress={() => navigate('DayEditor', { date: today })}
+              />
+            ) : (
               <Button
                 label={t('history.showYear', { year: latestLoggedYear })}
                 onPress={() => selectYear(latestLoggedYear)}

@@ -101,7 +101,7 @@ export function OnboardingScreen(): ReactElement {
         <Caption weight="semibold" tone="goal">
           {t('onboarding.step', { step: stepIndex + 1, total: STEPS.length })}
         </Caption>
-        <Text role="heading" variant="display">
+        <Text role="heading" aria-level={1} variant="display">
           {t(`onboarding.${step}.title`)}
         </Text>
         <Text tone="neutral">{t(`onboarding.${step}.message`)}</Text>

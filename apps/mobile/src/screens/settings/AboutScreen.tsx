@@ -30,7 +30,7 @@ export function AboutScreen(): ReactElement {
         <Card key={name} gap="sm">
           <Row gap="md">
             <IconBadge icon={icon} tone={tone} size={36} />
-            <Text role="heading" variant="heading">
+            <Text role="heading" aria-level={2} variant="heading">
               {t(`about.${name}.title`)}
             </Text>
           </Row>
