@@ -26,6 +26,16 @@
         display: flex;
       }
 
+      /* Inactive tabs stay mounted, and would otherwise take keyboard focus. */
+      div:has(+ nav) > [aria-hidden='true'] {
+        visibility: hidden;
+      }
+
+      [tabindex='0']:not(input, textarea):focus-visible {
+        outline: 2px solid light-dark(#0058c7, #6cb4ff);
+        outline-offset: 2px;
+      }
+
       #print-frame {
         position: fixed;
         visibility: hidden;
