@@ -1,28 +1,25 @@
+import { expectTheme } from './support/deviceSettings';
 import { expect, test } from './support/fixtures';
 import { createProfileRow } from './support/rows';
 
-const BACKGROUND_COLORS = { light: 'rgb(246, 246, 250)', dark: 'rgb(0, 0, 0)' };
-
 test('appearance and haptics persist, and About explains the app', async ({ startApp }) => {
   const { page, settings } = await startApp([createProfileRow()]);
-  const expectTheme = (theme: 'light' | 'dark') =>
-    expect(settings.root).toHaveCSS('background-color', BACKGROUND_COLORS[theme]);
 
   await settings.openScreen('Appearance and language');
-  await expectTheme('light');
+  await expectTheme(page, 'light');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expectTheme('dark');
+  await expectTheme(page, 'dark');
   await settings.selectRadio('Light');
-  await expectTheme('light');
+  await expectTheme(page, 'light');
   await page.emulateMedia({ colorScheme: 'light' });
   await settings.selectRadio('Dark');
-  await expectTheme('dark');
+  await expectTheme(page, 'dark');
   await settings.getSwitch('Haptics').tap();
   await expect(settings.getSwitch('Haptics')).not.toBeChecked();
 
   await page.reload();
   await settings.openScreen('Appearance and language');
-  await expectTheme('dark');
+  await expectTheme(page, 'dark');
   await expect(settings.getSwitch('Haptics')).not.toBeChecked();
 
   await settings.goBack();
