@@ -8,7 +8,7 @@ import {
   type Extra,
   type ExtraType,
 } from '@kilowage/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import {
   FormMoneyField,
@@ -54,7 +54,8 @@ export function ExtraSheet({
   const updatePreferences = useRecordStore((state) => state.updatePreferences);
   const deductions = useDateDeductions(date);
   const getLastQuantityText = useLastQuantityText(date);
-  const knownMileageRate = omitZero(dayMileageRate ?? profile.mileageRate ?? '0');
+  // Fixed like the form's default values, so that a pull cannot hide a required field.
+  const [knownMileageRate] = useState(omitZero(dayMileageRate ?? profile.mileageRate ?? '0'));
   const initialType = item?.type ?? 'perDiem';
   const form = useSchemaForm(extraFormSchema, {
     type: initialType,

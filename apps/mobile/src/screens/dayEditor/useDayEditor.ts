@@ -8,6 +8,7 @@ import { useState, type RefObject } from 'react';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useAccount, useAppStores, useProfile } from '../../hooks/storeContexts';
 import { copyDay, planDaySave } from '../../services/records/dayEdits';
+import { hasSameData } from '../../services/records/rowContent';
 import {
   createEmptyDayValues,
   dayFormSchema,
@@ -54,7 +55,8 @@ export function useDayEditor(
   const leaveScreen = (): void => guardRef.current?.leaveScreen();
 
   async function writeDay(data: DayLogData, options?: SaveOptions): Promise<void> {
-    if (savedDay && guardRef.current?.isDirty === false && !options) return;
+    // The values are compared, because `isDirty` follows an edit only after validation and a render.
+    if (savedDay && !options && hasSameData(form.getValues(), toDayFormValues(savedDay))) return;
     const day = { ...savedDay, ...data, date: options?.date ?? date };
     await commitEdits(planDaySave({ day, openedDay: savedDay, repeatDates: options?.repeatDates }));
   }

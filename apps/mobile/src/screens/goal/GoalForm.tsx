@@ -70,13 +70,15 @@ export function GoalForm({
     [initialType]: initialType === 'gross' ? formatMoneyInput(initialTarget) : initialTarget,
   });
   const { control } = form;
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const guard = useLeaveGuard(isDirty);
   const values = useWatch({ control });
   const { type = initialType } = values;
   const draftGoal = goalFormSchema.safeParse(values).data;
 
   const saveAction = useAsyncAction(
     form.handleSubmit(async (fields) => {
+      if (goal && !isDirty) return guard.leaveScreen();
       await commitEdits(({ generateUuid }) => [
         createGoalEdit({
           id: generateUuid(),

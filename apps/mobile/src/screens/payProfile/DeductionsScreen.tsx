@@ -29,7 +29,8 @@ export function DeductionsScreen({ route }: ScreenProps<'Deductions'>): ReactEle
   const updateProfile = useProfileUpdate();
   const periodStart = useCurrentPeriod().start;
   const form = useDeductionsForm(profile);
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const guard = useLeaveGuard(isDirty);
   const [pendingSettings, setPendingSettings] = useState<DeductionSettings | null>(null);
 
   async function applySettings(
@@ -46,7 +47,7 @@ export function DeductionsScreen({ route }: ScreenProps<'Deductions'>): ReactEle
   const applyAction = useAsyncAction(applySettings);
   const saveAction = useAsyncAction(
     form.handleSubmit(async (settings) => {
-      if (areDeductionsEqual(profile, settings)) return guard.leaveScreen();
+      if (!isDirty || areDeductionsEqual(profile, settings)) return guard.leaveScreen();
       const earlierDays = await readRecords((records) => records.listDaysBefore(periodStart, 1));
       return earlierDays.length > 0
         ? setPendingSettings(settings)

@@ -62,9 +62,11 @@ export function StubForm({ period, stub, onClose }: StubFormProps): ReactElement
     netPay: formatMoneyInput(stub?.netPay),
   });
   const { control } = form;
-  const guard = useLeaveGuard(form.formState.isDirty, onClose);
+  const { isDirty } = form.formState;
+  const guard = useLeaveGuard(isDirty, onClose);
   const saveAction = useAsyncAction(
     form.handleSubmit(async (fields) => {
+      if (stub && !isDirty) return onClose?.();
       await commitEdits(({ generateUuid }) => [
         createPayStubEdit({
           id: generateUuid(),
