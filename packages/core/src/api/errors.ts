@@ -18,4 +18,3 @@ export type ApiErrorCode =
 
 /** `code` is an `ApiErrorCode`, or a code that a newer server has added. */
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
-export type ApiErrorBody = z.infer<typeof apiErrorSchema>;

@@ -14,7 +14,7 @@ import {
 } from './primitives';
 import { rateSnapshotSchema } from './rates';
 
-export const extraSchema = createExtensibleObjectSchema({
+const extraSchema = createExtensibleObjectSchema({
   id: idSchema,
   type: z.enum(EXTRA_TYPES),
   amount: createDecimalSchema('amount').nullable().default(null),

@@ -54,7 +54,7 @@ export function sumWithholdingPercentages(percentages: WithholdingPercentages): 
 }
 
 /** The sum of the four withholdings and every percent-of-gross deduction. */
-export function sumDeductionPercentages(settings: DeductionSettings): Big {
+function sumDeductionPercentages(settings: DeductionSettings): Big {
   const dues = { mode: settings.duesMode, value: settings.duesValue };
   const percentages = [dues, ...(settings.namedDeductions ?? [])]
     .filter(({ mode }) => mode === 'pctGross')

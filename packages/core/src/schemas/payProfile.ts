@@ -5,7 +5,6 @@ import { createIssueParams, periodBoundarySchema } from './primitives';
 import { rateSetSchema, ratesSchema } from './rates';
 
 export const PERIOD_TYPES = ['weekly', 'biweekly', 'semimonthly'] as const;
-export type PeriodType = (typeof PERIOD_TYPES)[number];
 
 export const payScheduleSchema = z.object({
   periodType: z.enum(PERIOD_TYPES),

@@ -2,7 +2,7 @@ import { addEventListener, configure, refresh } from '@react-native-community/ne
 import { appLifecycle } from './appLifecycle';
 import type { Connectivity, Unsubscribe } from './types';
 
-function subscribe(listener: (isConnected: boolean) => void): Unsubscribe {
+function subscribeToConnectivity(listener: (isConnected: boolean) => void): Unsubscribe {
   let wasConnected: boolean | undefined;
   // NetInfo also reports changes of network type and signal strength.
   const unsubscribeFromState = addEventListener((state) => {
@@ -23,5 +23,5 @@ function subscribe(listener: (isConnected: boolean) => void): Unsubscribe {
 export function createConnectivity(): Connectivity {
   // The reachability probe would contact a third-party host.
   configure({ reachabilityShouldRun: () => false });
-  return { subscribe };
+  return { subscribe: subscribeToConnectivity };
 }

@@ -49,7 +49,6 @@ export interface SqlConnection {
   runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
-  closeAsync(): Promise<void>;
 }
 
 export type Unsubscribe = () => void;
