@@ -4,7 +4,7 @@ const BACKGROUND_COLORS = { light: 'rgb(246, 246, 250)', dark: 'rgb(0, 0, 0)' };
 type ColorScheme = keyof typeof BACKGROUND_COLORS;
 
 export async function expectTheme(page: Page, colorScheme: ColorScheme) {
-  await expect(page.locator('main').last()).toHaveCSS(
+  await expect(page.locator('#root main').last()).toHaveCSS(
     'background-color',
     BACKGROUND_COLORS[colorScheme],
   );
