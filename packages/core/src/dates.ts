@@ -1,4 +1,5 @@
 import dayjs, { type Dayjs } from 'dayjs';
+import { MAX_DATE, MIN_DATE } from './limits';
 
 /** `YYYY-MM-DD` in the phone's time zone. String order is chronological order. */
 export type CalendarDate = string;
@@ -8,6 +9,9 @@ export interface DateRange {
   start: CalendarDate;
   end: CalendarDate;
 }
+
+/** The dates on which a day can be logged. */
+export const SUPPORTED_DATE_RANGE: DateRange = { start: MIN_DATE, end: MAX_DATE };
 
 /** Parses to local noon, because some daylight-saving transitions skip midnight. */
 export function parseCalendarDate(date: CalendarDate): Dayjs {

@@ -2,16 +2,14 @@ import {
   addDays,
   countDaysBetween,
   getMonthRange,
+  isDateInRange,
+  SUPPORTED_DATE_RANGE,
   type CalendarDate,
   type DateRange,
 } from './dates';
-import { MAX_DATE, MIN_DATE } from './limits';
 import type { PaySchedule } from './schemas/payProfile';
 
 const PERIOD_DAY_COUNTS = { weekly: 7, biweekly: 14 } as const;
-
-/** The dates on which a day can be logged. */
-export const SUPPORTED_DATE_RANGE: DateRange = { start: MIN_DATE, end: MAX_DATE };
 
 export function getPayPeriod(
   { periodType, periodAnchor }: PaySchedule,
@@ -33,7 +31,7 @@ export function getPayPeriod(
 /** Returns the date just before or after `range`, or null outside the supported dates. */
 export function getAdjacentDate(range: DateRange, direction: 1 | -1): CalendarDate | null {
   const date = addDays(direction > 0 ? range.end : range.start, direction);
-  return date >= MIN_DATE && date <= MAX_DATE ? date : null;
+  return isDateInRange(date, SUPPORTED_DATE_RANGE) ? date : null;
 }
 
 export interface PeriodGroup<Day> {

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { addDays, isDateInRange, type DateRange } from '../dates';
+import { addDays, isDateInRange, SUPPORTED_DATE_RANGE, type DateRange } from '../dates';
 import { findDecimalRuleError, type DecimalKind } from '../decimalRules';
 import { MAX_DATE, MAX_LABEL_LENGTH, MAX_NOTE_LENGTH, MIN_DATE } from '../limits';
 import type { ValidationErrorCode } from './validationErrors';
@@ -39,7 +39,7 @@ function createDateSchema(range: DateRange): z.ZodISODate {
 }
 
 /** A date on which a day can be logged. */
-export const calendarDateSchema = createDateSchema({ start: MIN_DATE, end: MAX_DATE });
+export const calendarDateSchema = createDateSchema(SUPPORTED_DATE_RANGE);
 
 /** A biweekly period extends up to 13 days beyond the range of `calendarDateSchema`. */
 export const periodBoundarySchema = createDateSchema({

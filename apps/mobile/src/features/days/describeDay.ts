@@ -1,12 +1,15 @@
 import {
   calculateDayGross,
+  calculateExtraAmount,
   formatCurrency,
   formatDecimal,
+  formatRate,
   HOUR_KINDS,
   type DayLogData,
   type Extra,
   type HourKind,
   type HoursByKind,
+  type Rates,
 } from '@kilowage/core';
 import type { Translate } from '../../locales/messages';
 import { formatMiles, joinDetails } from '../../locales/units';
@@ -22,6 +25,13 @@ export function listHourLabels(
     kind,
     label: `${formatDecimal(hours[`${kind}Hours`])} ${t(`hourKindsShort.${kind}`)}`,
   }));
+}
+
+/** `$100.00`, or `40 mi × $0.725 = $29.00`. */
+export function describeExtraAmount(extra: Extra, { mileageRate }: Rates): string {
+  const amount = formatCurrency(calculateExtraAmount(extra, mileageRate));
+  if (extra.type !== 'mileage') return amount;
+  return `${formatMiles(extra.miles ?? 0)} × ${formatRate(mileageRate ?? 0)} = ${amount}`;
 }
 
 export function describeExtras(t: Translate, extras: readonly Extra[]): string {

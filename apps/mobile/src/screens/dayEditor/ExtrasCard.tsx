@@ -1,31 +1,18 @@
-import {
-  calculateExtraAmount,
-  formatCurrency,
-  formatRate,
-  MAX_EXTRAS_PER_DAY,
-  type CalendarDate,
-  type Extra,
-  type Rates,
-} from '@kilowage/core';
+import { MAX_EXTRAS_PER_DAY, type CalendarDate, type Extra } from '@kilowage/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
+import { describeExtraAmount } from '../../features/days/describeDay';
 import { useListEditor } from '../../hooks/useListEditor';
 import { describeValidationError } from '../../locales/describeValidationError';
 import { useLocale } from '../../locales/LocaleContext';
-import { formatMiles, joinDetails } from '../../locales/units';
+import { joinDetails } from '../../locales/units';
 import type { DayForm } from './dayForm';
 import { EXTRA_ICONS } from './extraIcons';
 import { ExtraSheet } from './ExtraSheet';
-
-function describeAmount(extra: Extra, { mileageRate }: Rates): string {
-  const amount = formatCurrency(calculateExtraAmount(extra, mileageRate));
-  if (extra.type !== 'mileage') return amount;
-  return `${formatMiles(extra.miles ?? 0)} × ${formatRate(mileageRate ?? 0)} = ${amount}`;
-}
 
 export function ExtrasCard({
   control,
@@ -54,7 +41,7 @@ export function ExtrasCard({
               icon={EXTRA_ICONS[extra.type]}
               tone="extras"
               title={joinDetails([typeName, extra.label])}
-              subtitle={describeAmount(extra, snapshot)}
+              subtitle={describeExtraAmount(extra, snapshot)}
               onPress={() => openEditor(extra)}
               accessory={
                 <Toggle

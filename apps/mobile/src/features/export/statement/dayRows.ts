@@ -1,9 +1,6 @@
 import {
   calculateDayGross,
-  calculateExtraAmount,
   createHoursLines,
-  formatCurrency,
-  formatRate,
   HOUR_KINDS,
   type DayLog,
   type Extra,
@@ -12,8 +9,9 @@ import {
 import type { Locale } from '../../../locales/createLocale';
 import { describeBreakdownLine } from '../../../locales/describeBreakdownLine';
 import type { Translate } from '../../../locales/messages';
-import { formatMiles, joinDetails } from '../../../locales/units';
+import { joinDetails } from '../../../locales/units';
 import { html } from '../../../services/export/html';
+import { describeExtraAmount } from '../../days/describeDay';
 import type { HoursRow } from './renderHoursTable';
 import { CELL_PADDING, LINE_HEIGHT } from './statementStyle';
 
@@ -21,13 +19,11 @@ export const NON_TAXABLE_MARK = '*';
 /** A low estimate for the details column, to allow for word wrapping. */
 const CHARACTERS_PER_LINE = 42;
 
-function describeExtra(t: Translate, extra: Extra, { mileageRate }: Rates): string {
-  const amount = formatCurrency(calculateExtraAmount(extra, mileageRate));
+function describeExtra(t: Translate, extra: Extra, rates: Rates): string {
+  const amount = describeExtraAmount(extra, rates);
   return [
     t(`extraTypes.${extra.type}`),
     extra.label && `(${extra.label})`,
-    extra.type === 'mileage' &&
-      `${formatMiles(extra.miles ?? 0)} × ${formatRate(mileageRate ?? 0)} =`,
     extra.taxable ? amount : `${amount}${NON_TAXABLE_MARK}`,
   ]
     .filter(Boolean)
