@@ -48,7 +48,10 @@ export function createSessionStore(
       endReason = reason;
       sessionController.abort();
       try {
-        if (reason === 'accountDeleted') await wipeAccount(database, userId);
+        if (reason === 'accountDeleted') {
+          await wipeAccount(database, userId);
+          services.files.deleteTemporaryFile?.();
+        }
         await sessionStorage.clearSession();
       } catch {
         // The server refuses the remaining tokens, so the next start ends this session again.

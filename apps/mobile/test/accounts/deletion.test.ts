@@ -1,7 +1,7 @@
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createErrorResponse } from '../fakeApi/http';
 import { openSqliteConnection } from '../setup/sqliteConnection';
 import { CREDENTIALS, OTHER_CREDENTIALS } from '../support/fixtures';
@@ -58,6 +58,13 @@ test.each([
   client.api.interceptRoute('DELETE /account', () => outcome);
   await expect(client.getSession().deleteAccount()).rejects.toMatchObject({ failure: { kind } });
   expect(await client.findDay()).toEqual(day);
+});
+
+test('deletes the cached copy of the last export', async () => {
+  const client = await createSignedInClient();
+  client.services.files.deleteTemporaryFile = vi.fn();
+  await client.getSession().deleteAccount();
+  expect(client.services.files.deleteTemporaryFile).toHaveBeenCalledOnce();
 });
 
 test('succeeds when a sync learns of the deletion before its response arrives', async () => {

@@ -2,7 +2,9 @@ import sqlite from 'node-sqlite3-wasm';
 import type { SqlConnection, SqlValue } from '../../src/services/platform/types';
 
 /** Opens real SQLite. Without `filePath` the database is in memory and private to the connection. */
-export function openSqliteConnection(filePath?: string): SqlConnection {
+export function openSqliteConnection(
+  filePath?: string,
+): SqlConnection & { closeAsync(): Promise<void> } {
   const database = new sqlite.Database(filePath);
   const execAsync = async (sql: string) => database.exec(sql);
   return {

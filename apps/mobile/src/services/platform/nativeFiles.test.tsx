@@ -96,6 +96,15 @@ test('resolves to null when the picker is cancelled', async () => {
   expect(await nativeFiles.pickFile()).toBeNull();
 });
 
+test('deletes the temporary file, and succeeds when there is none', async () => {
+  await nativeFiles.shareTextFile(CSV_FILE);
+
+  nativeFiles.deleteTemporaryFile();
+  nativeFiles.deleteTemporaryFile();
+
+  expect(listFileNames(Paths.cache)).toEqual([]);
+});
+
 test('keeps only the most recent temporary file', async () => {
   await nativeFiles.shareTextFile(CSV_FILE);
   await pickFileWithContent('{}');

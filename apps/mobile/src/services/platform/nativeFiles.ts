@@ -4,13 +4,20 @@ import { shareAsync } from 'expo-sharing';
 import { renderPdf } from './renderPdf';
 import type { FileService, HtmlDocument, PickedFile, TextFile } from './types';
 
+const TEMPORARY_DIRECTORY_NAME = 'transfer';
+
+function deleteTemporaryFile(): void {
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 /**
  * Deletes the previous temporary file, so at most one exists. It cannot be deleted earlier: on
  * Android, `shareAsync` can resolve before the receiving app has read it.
  */
 function allocateTemporaryFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'transfer');
-  if (directory.exists) directory.delete();
+  deleteTemporaryFile();
+  const directory = new Directory(Paths.cache, TEMPORARY_DIRECTORY_NAME);
   directory.create();
   return new File(directory, fileName);
 }
@@ -38,4 +45,4 @@ async function sharePdf({ fileName, html }: HtmlDocument): Promise<void> {
   await shareAsync(file.uri, { mimeType: 'application/pdf' });
 }
 
-export const nativeFiles: FileService = { pickFile, shareTextFile, sharePdf };
+export const nativeFiles: FileService = { pickFile, shareTextFile, sharePdf, deleteTemporaryFile };

@@ -39,6 +39,8 @@ export interface FileService {
   pickFile(): Promise<PickedFile | null>;
   shareTextFile(file: TextFile): Promise<void>;
   sharePdf(document: HtmlDocument): Promise<void>;
+  /** Deletes the copy of the last shared or picked file. Absent where no copy is kept. */
+  deleteTemporaryFile?(): void;
 }
 
 export type SqlValue = string | number | null;
