@@ -27,7 +27,7 @@
       }
 
       /* Inactive tabs stay mounted, and would otherwise take keyboard focus. */
-      div:has(+ nav) > [aria-hidden='true'] {
+      div:has(+ nav) > div > [aria-hidden='true'] {
         visibility: hidden;
       }
 

@@ -6,6 +6,8 @@ import { Text, type TextProps } from './Text';
 
 /** An upper bound on the mean advance width of a formatted number in Inter, in em. */
 const CHARACTER_WIDTH_EM = 0.62;
+/** The width of `%` beyond that of a digit, in characters. */
+const PERCENT_SIGN_EXTRA_WIDTH = 0.7;
 const UNIT_SCALE = 0.55;
 
 interface FigureProps extends Pick<TextProps, 'variant' | 'tone' | 'align' | 'testID'> {
@@ -23,7 +25,10 @@ export function Figure({
   const [width, setWidth] = useState(Infinity);
   const scale = useFontScale();
   const base = textVariants[variant];
-  const characterCount = value.length + (unit ? (unit.length + 1) * UNIT_SCALE : 0);
+  const characterCount =
+    value.length +
+    (value.endsWith('%') ? PERCENT_SIGN_EXTRA_WIDTH : 0) +
+    (unit ? (unit.length + 1) * UNIT_SCALE : 0);
   const lineHeight = base.lineHeight * scale;
   const fontSize = Math.min(base.fontSize * scale, width / (characterCount * CHARACTER_WIDTH_EM));
   return (

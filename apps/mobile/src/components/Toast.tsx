@@ -81,13 +81,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
 const styles = StyleSheet.create({
   container: {
+    ...contentWidthStyle,
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
   toast: {
-    ...contentWidthStyle,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.field,

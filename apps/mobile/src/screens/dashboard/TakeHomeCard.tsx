@@ -17,6 +17,7 @@ import { useProfile } from '../../hooks/storeContexts';
 import { useLocale } from '../../locales/LocaleContext';
 import { useRootNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowWindow } from '../../theme/useIsNarrowWindow';
 
 /** Lets a link's touch target extend into the card's padding. */
 const linkRowStyle = { marginVertical: -spacing.md, marginRight: -spacing.xs };
@@ -70,6 +71,7 @@ export function TakeHomeCard({
   const { t } = useLocale();
   const { navigate } = useRootNavigation();
   const hasDeductions = listDeductionRules(useProfile()).length > 0;
+  const isNarrowWindow = useIsNarrowWindow();
   const hasDays = estimate.dayCount > 0;
   return (
     <Card tone="success" testID="take-home-card">
@@ -82,7 +84,7 @@ export function TakeHomeCard({
             <Button
               variant="link"
               tone="success"
-              trailingIcon="chevron-forward"
+              trailingIcon={isNarrowWindow ? undefined : 'chevron-forward'}
               label={t('dashboard.breakdown')}
               onPress={() => navigate('PeriodDetail', { period })}
             />
