@@ -65,7 +65,7 @@ test('a password is changed, and reset with a recovery code', async ({
   await screen.expectFieldError('Current password', WRONG_PASSWORD_MESSAGE);
   await screen.fillFields({ 'Current password': account.password, 'New password': 'password' });
   await screen.tapButton('Change password');
-  await screen.expectText('That password is too common.');
+  await screen.expectFieldError('New password', 'That password is too common.');
   await screen.fillFields({ 'New password': changedPassword });
   await screen.closeWithButton('Change password');
   await screen.goBack();

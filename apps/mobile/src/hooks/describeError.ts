@@ -6,8 +6,6 @@ import { ApiError, type ApiFailure } from '../services/api/apiError';
 const REFUSAL_MESSAGES: Partial<Record<string, MessageKey>> = {
   invalid_credentials: 'errors.wrongPassword',
   invalid_recovery_code: 'errors.invalidRecoveryCode',
-  email_taken: 'errors.emailTaken',
-  common_password: 'errors.commonPassword',
 };
 
 function describeApiFailure(t: Translate, failure: ApiFailure): string {

@@ -14,8 +14,15 @@ import {
 } from '@kilowage/core';
 import type { Translate } from './messages';
 
+/** API error codes that one field causes. */
+export const FIELD_REFUSAL_CODES = [
+  'invalid_credentials',
+  'email_taken',
+  'common_password',
+] as const;
+
 /** Raised by the app's forms, not by a core schema. */
-const FORM_ERROR_CODES = ['wrong_password', 'rate_set_too_high'] as const;
+const FORM_ERROR_CODES = [...FIELD_REFUSAL_CODES, 'rate_set_too_high'] as const;
 type ErrorCode = ValidationErrorCode | (typeof FORM_ERROR_CODES)[number];
 
 const LIMITS: Partial<Record<ErrorCode, number>> = {

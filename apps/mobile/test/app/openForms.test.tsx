@@ -25,9 +25,10 @@ function expectTakeHome(amount) {
   expect(screen.getByTestId('period-take-home')).toHaveTextContent(amount);
 }
 
-test.each([
+const FORMS = [
   {
     formName: 'day',
+    fieldLabel: 'Regular hours',
     // The form trims a note, which must not count as a change.
     initialEdit: createDayEdit(createDay({ note: 'Storm ' })),
     remoteEdit: createDayEdit(createDay({ regHours: 10 })),
@@ -35,12 +36,14 @@ test.each([
   },
   {
     formName: 'goal',
+    fieldLabel: 'Target for this period',
     initialEdit: createGoal('10'),
     remoteEdit: createGoal('20'),
     openForm: () => pressControl(/10 h to go/),
   },
   {
     formName: 'pay stub',
+    fieldLabel: 'Gross earnings',
     initialEdit: createStub('400'),
     remoteEdit: createStub('500'),
     saveLabel: 'Compare with my log',
@@ -53,21 +56,29 @@ test.each([
   },
   {
     formName: 'deductions',
+    fieldLabel: 'Federal',
     remoteEdit: createProfileEdit(createProfile({ fedTaxPct: '12' })),
     async openForm() {
       await openTab('Settings');
       await pressControl(/^Taxes and dues/);
     },
   },
-])(
+];
+
+async function pullIntoOpenForm({ initialEdit, remoteEdit, openForm }) {
+  const device = await createOnboardedDevice();
+  if (initialEdit) pushRemoteEdit(device, initialEdit);
+  await renderApp(device);
+  await openForm();
+  pushRemoteEdit(device, remoteEdit, LATER_TIMESTAMP);
+  await runAndFlush(device.enterForeground);
+  return device;
+}
+
+test.each(FORMS)(
   'an unchanged $formName form does not replace a version pulled while it was open',
-  async ({ initialEdit, remoteEdit, openForm, saveLabel = 'Save' }) => {
-    const device = await createOnboardedDevice();
-    if (initialEdit) pushRemoteEdit(device, initialEdit);
-    await renderApp(device);
-    await openForm();
-    pushRemoteEdit(device, remoteEdit, LATER_TIMESTAMP);
-    await runAndFlush(device.enterForeground);
+  async ({ saveLabel = 'Save', ...form }) => {
+    const device = await pullIntoOpenForm(form);
     const expectedRows = await device.listRows();
 
     await pressControl(saveLabel);
@@ -76,6 +87,37 @@ test.each([
     expect(screen.queryByRole('button', { name: saveLabel })).not.toBeOnTheScreen();
   },
 );
+
+const listConflicts = ({ connection }) =>
+  connection.getAllAsync('SELECT entity, origin FROM conflicts', []);
+
+test.each(FORMS)(
+  'a changed $formName form keeps a version pulled while it was open as a conflict',
+  async ({ fieldLabel, saveLabel = 'Save', ...form }) => {
+    const device = await pullIntoOpenForm(form);
+
+    await enterText(fieldLabel, '9');
+    await pressControl(saveLabel);
+
+    expect(await listConflicts(device)).toEqual([
+      { entity: form.remoteEdit.entity, origin: 'remote' },
+    ]);
+  },
+);
+
+test('a profile form merges a pulled change to other fields without a conflict', async () => {
+  const device = await pullIntoOpenForm({
+    ...FORMS[3],
+    remoteEdit: createProfileEdit(createProfile({ mileageRate: '0.7' })),
+  });
+
+  await enterText('Federal', '9');
+  await pressControl('Save');
+
+  expect(screen.getByText('9% tax')).toBeOnTheScreen();
+  expect(screen.getByText('$0.70 a mile')).toBeOnTheScreen();
+  expect(await listConflicts(device)).toEqual([]);
+});
 
 test('an edit of a saved day is written when Save precedes the next render', async () => {
   await renderApp(await createOnboardedDevice({ days: [{}] }));

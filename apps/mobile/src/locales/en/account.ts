@@ -62,7 +62,7 @@ export const account = {
     delete: 'Delete account',
     deleteTitle: "This can't be undone",
     deleteMessage:
-      'Your account and every day, goal and pay stub are erased from the server and from your phones.',
+      'Your account and every day, goal and pay stub are erased from the server and from every phone that is signed in.',
     deletePrompt: 'Type %{word} to confirm',
     deleteConfirm: 'Delete my account',
     deleteOffline: "Deleting your account needs a connection, and you're offline.",

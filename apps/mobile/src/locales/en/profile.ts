@@ -114,6 +114,8 @@ export const profile = {
     taxSummary: '%{value} tax',
     duesSummary: '%{value} dues',
     namedSummary: { one: '1 other', other: '%{count} others' },
+    effectiveSince: 'In effect since %{date}',
+    earlierVersions: 'Earlier periods keep the taxes and dues they had.',
     scopeTitle: 'When does this start?',
     scopeMessage:
       'This pay period began on %{date}. Earlier periods can keep the taxes and dues they had.',

@@ -23,7 +23,7 @@ export const settings = {
     },
     storage: {
       title: 'What is stored',
-      body: 'Your rates, days, notes, goals and pay stubs are kept on this phone and on the Kilowage server, so that a lost phone loses nothing that has synced. The server also holds your e-mail address and a scrambled form of your password. Deleting your account erases all of it.',
+      body: 'Your rates, days, notes, goals and pay stubs are kept on this phone and on the Kilowage server, so that a lost phone loses nothing that has synced. The server also holds your e-mail address and a scrambled form of your password. Deleting your account erases all of it from the server and from every phone that is signed in.',
     },
     privacy: {
       title: 'Who sees it',

@@ -64,7 +64,7 @@ export const account: typeof english = {
     delete: 'Eliminar cuenta',
     deleteTitle: 'Esto no se puede deshacer',
     deleteMessage:
-      'Tu cuenta y todos tus días, metas y talones se borran del servidor y de tus teléfonos.',
+      'Tu cuenta y todos tus días, metas y talones se borran del servidor y de cada teléfono con la sesión abierta.',
     deletePrompt: 'Escribe %{word} para confirmar',
     deleteConfirm: 'Eliminar mi cuenta',
     deleteOffline: 'Para eliminar tu cuenta necesitas conexión, y ahora no tienes.',

@@ -63,8 +63,6 @@ export const general: typeof english = {
     wrongPassword: 'Correo o contraseña incorrectos.',
     invalidRecoveryCode:
       'El correo y el código de recuperación no coinciden, o el código ya se usó.',
-    emailTaken: 'Ese correo ya tiene una cuenta. Inicia sesión.',
-    commonPassword: 'Esa contraseña es muy común. Elige una más difícil de adivinar.',
     writeFailed: 'No se pudo guardar en este teléfono. Revisa el espacio libre e intenta de nuevo.',
     readTitle: 'No se pudieron abrir tus registros',
     readMessage: 'No se pudo leer el almacenamiento de este teléfono. No se borró nada.',
@@ -103,7 +101,9 @@ export const general: typeof english = {
     invalid_email: 'Escribe un correo, como tu@example.com',
     password_too_short: 'Usa al menos %{limit} caracteres',
     password_too_long: 'Usa como máximo %{limit} caracteres',
-    wrong_password: 'Esa no es tu contraseña actual',
+    email_taken: 'Ese correo ya tiene una cuenta. Inicia sesión.',
+    common_password: 'Esa contraseña es muy común. Elige una más difícil de adivinar.',
+    invalid_credentials: 'Esa no es tu contraseña actual',
     invalid_value: 'Ese valor no es válido',
   },
 };

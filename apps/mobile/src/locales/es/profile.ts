@@ -119,6 +119,8 @@ export const profile: typeof english = {
     taxSummary: '%{value} de impuestos',
     duesSummary: '%{value} de cuota',
     namedSummary: { one: '1 más', other: '%{count} más' },
+    effectiveSince: 'Vigente desde el %{date}',
+    earlierVersions: 'Los períodos anteriores conservan sus impuestos y cuotas.',
     scopeTitle: '¿Desde cuándo aplica?',
     scopeMessage:
       'Este período empezó el %{date}. Los anteriores pueden conservar sus impuestos y cuotas.',

@@ -25,7 +25,7 @@ export const settings: typeof english = {
     },
     storage: {
       title: 'Qué se guarda',
-      body: 'Tus tarifas, días, notas, metas y talones se guardan en este teléfono y en el servidor de Kilowage, para que al perder el teléfono no pierdas nada ya sincronizado. El servidor también guarda tu correo y una forma ilegible de tu contraseña. Al eliminar tu cuenta se borra todo.',
+      body: 'Tus tarifas, días, notas, metas y talones se guardan en este teléfono y en el servidor de Kilowage, para que al perder el teléfono no pierdas nada ya sincronizado. El servidor también guarda tu correo y una forma ilegible de tu contraseña. Al eliminar tu cuenta se borra todo del servidor y de cada teléfono con la sesión abierta.',
     },
     privacy: {
       title: 'Quién lo ve',

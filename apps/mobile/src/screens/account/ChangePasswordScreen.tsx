@@ -5,10 +5,10 @@ import { FormPasswordField } from '../../components/form/CredentialFields';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useShowToast } from '../../components/Toast';
 import { FormScreen } from '../../features/forms/FormScreen';
+import { createRefusalHandler } from '../../features/forms/refusalHandler';
 import { useAccount } from '../../hooks/storeContexts';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLocale } from '../../locales/LocaleContext';
-import { createWrongPasswordHandler } from './wrongPasswordHandler';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useLocale();
@@ -18,7 +18,12 @@ export function ChangePasswordScreen(): ReactElement {
   const formSave = useFormSave(form, async (request) => {
     await api
       .changePassword(request)
-      .catch(createWrongPasswordHandler(form.setError, 'currentPassword'));
+      .catch(
+        createRefusalHandler(form.setError, {
+          invalid_credentials: 'currentPassword',
+          common_password: 'newPassword',
+        }),
+      );
     showToast({ message: t('account.passwordChanged') });
   });
   return (

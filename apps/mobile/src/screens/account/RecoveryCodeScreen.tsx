@@ -11,11 +11,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/Toast';
 import { ActionButton } from '../../features/forms/ActionButton';
+import { createRefusalHandler } from '../../features/forms/refusalHandler';
 import { useAccount, useRecordStore } from '../../hooks/storeContexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocale } from '../../locales/LocaleContext';
 import type { ScreenProps } from '../../navigation/routes';
-import { createWrongPasswordHandler } from './wrongPasswordHandler';
 
 export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>): ReactElement {
   const { t } = useLocale();
@@ -30,7 +30,7 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
     form.handleSubmit(async ({ password }) => {
       const response = await api
         .createRecoveryCode(password)
-        .catch(createWrongPasswordHandler(form.setError, 'password'));
+        .catch(createRefusalHandler(form.setError, { invalid_credentials: 'password' }));
       setRecoveryCode(response.recoveryCode);
       await updatePreferences({ isRecoverySuggestionDismissed: true });
     }),

@@ -6,6 +6,7 @@ import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { ActionButton } from '../../features/forms/ActionButton';
+import { createRefusalHandler } from '../../features/forms/refusalHandler';
 import { useSessionStore } from '../../hooks/storeContexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocale } from '../../locales/LocaleContext';
@@ -27,7 +28,11 @@ export function CredentialsForm({ mode, initialEmail }: CredentialsFormProps): R
   });
   const submitCredentials = useSessionStore((state) => state[mode]);
   const submitAction = useAsyncAction(
-    form.handleSubmit((credentials) => submitCredentials(credentials)),
+    form.handleSubmit((credentials) =>
+      submitCredentials(credentials).catch(
+        createRefusalHandler(form.setError, { email_taken: 'email', common_password: 'password' }),
+      ),
+    ),
   );
   const openScreen = (route: 'SignUp' | 'ResetPassword'): void =>
     navigation.navigate(route, { email: form.getValues('email') });

@@ -6,6 +6,7 @@ import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { FormScreen } from '../../features/forms/FormScreen';
+import { createRefusalHandler } from '../../features/forms/refusalHandler';
 import { useSessionStore } from '../../hooks/storeContexts';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLocale } from '../../locales/LocaleContext';
@@ -19,9 +20,11 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     newPassword: '',
   });
   const { control } = form;
-  const formSave = useFormSave(
-    form,
-    useSessionStore(({ resetPassword }) => resetPassword),
+  const resetPassword = useSessionStore((state) => state.resetPassword);
+  const formSave = useFormSave(form, (request) =>
+    resetPassword(request).catch(
+      createRefusalHandler(form.setError, { common_password: 'newPassword' }),
+    ),
   );
   return (
     <FormScreen title={t('auth.resetPassword')} saveLabel={t('auth.resetPassword')} {...formSave}>

@@ -80,13 +80,16 @@ export function GoalForm({
     form.handleSubmit(async (fields) => {
       if (goal && !isDirty) return guard.leaveScreen();
       await commitEdits(({ generateUuid }) => [
-        createGoalEdit({
-          id: generateUuid(),
-          ...goal,
-          ...fields,
-          periodStart: period.start,
-          periodEnd: period.end,
-        }),
+        {
+          ...createGoalEdit({
+            id: generateUuid(),
+            ...goal,
+            ...fields,
+            periodStart: period.start,
+            periodEnd: period.end,
+          }),
+          expectedData: goal && createGoalEdit(goal).data,
+        },
       ]);
       guard.leaveScreen();
     }),

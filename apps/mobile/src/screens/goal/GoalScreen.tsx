@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
 import { PendingScreen } from '../../features/forms/PendingScreen';
 import { useCurrentPeriod } from '../../hooks/storeContexts';
-import { usePeriodRecords } from '../../hooks/usePayRecords';
 import { useInitialRecords } from '../../hooks/useRecordQuery';
 import { useLocale } from '../../locales/LocaleContext';
+import { loadPeriodRecords } from '../../services/records/recordQueries';
 import { GoalForm } from './GoalForm';
 
 export function GoalScreen(): ReactElement {
   const { t } = useLocale();
   const period = useCurrentPeriod();
-  const periodQuery = usePeriodRecords(period);
-  const goalQuery = useInitialRecords({
-    key: `latestGoal/${period.end}`,
-    load: async (records) => ({ latestGoal: await records.findLatestGoal(period.end) }),
+  const query = useInitialRecords({
+    key: `goalForm/${period.start}/${period.end}`,
+    load: async (records) => ({
+      records: await loadPeriodRecords(records, period),
+      latestGoal: await records.findLatestGoal(period.end),
+    }),
   });
-  if (!periodQuery.data || !goalQuery.data)
-    return (
-      <PendingScreen title={t('goal.title')} query={periodQuery.data ? goalQuery : periodQuery} />
-    );
-  return <GoalForm records={periodQuery.data} latestGoal={goalQuery.data.latestGoal} />;
+  if (!query.data) return <PendingScreen title={t('goal.title')} query={query} />;
+  return <GoalForm {...query.data} />;
 }

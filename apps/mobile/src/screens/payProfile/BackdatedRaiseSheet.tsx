@@ -1,4 +1,10 @@
-import { formatCurrency, MAX_DATE, planBackdatedRaise, type HourlyRates } from '@kilowage/core';
+import {
+  formatCurrency,
+  MAX_DATE,
+  planBackdatedRaise,
+  type CalendarDate,
+  type HourlyRates,
+} from '@kilowage/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Caption } from '../../components/Caption';
@@ -11,25 +17,25 @@ import { useShowToast } from '../../components/Toast';
 import { ActionButton } from '../../features/forms/ActionButton';
 import { DateField } from '../../features/forms/DateField';
 import { describeRates } from '../../features/profile/describeProfile';
-import { useAccount, useCurrentPeriod, useProfile } from '../../hooks/storeContexts';
+import { useCurrentPeriod, useProfile } from '../../hooks/storeContexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecordQuery } from '../../hooks/useRecordQuery';
 import { useLocale } from '../../locales/LocaleContext';
-import { planRateChange } from '../../services/records/profileEdits';
 
 interface BackdatedRaiseSheetProps {
   rates: HourlyRates;
+  applyRaise(startDate: CalendarDate): Promise<void>;
   onApplied(): void;
   onClose(): void;
 }
 
 export function BackdatedRaiseSheet({
   rates,
+  applyRaise,
   onApplied,
   onClose,
 }: BackdatedRaiseSheetProps): ReactElement {
   const { t } = useLocale();
-  const { commitEdits } = useAccount();
   const showToast = useShowToast();
   const profile = useProfile();
   const [startDate, setStartDate] = useState(useCurrentPeriod().start);
@@ -44,7 +50,7 @@ export function BackdatedRaiseSheet({
   const count = plan?.updatedDays.length ?? 0;
 
   const applyAction = useAsyncAction(async () => {
-    await commitEdits(planRateChange(rates, startDate));
+    await applyRaise(startDate);
     showToast({ message: t('raise.applied', { count }) });
     onClose();
     onApplied();

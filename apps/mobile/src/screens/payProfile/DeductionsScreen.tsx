@@ -9,6 +9,8 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ErrorText } from '../../components/ErrorText';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { FormScreen } from '../../features/forms/FormScreen';
 import { DeductionFields } from '../../features/profile/DeductionFields';
 import { useDeductionsForm } from '../../features/profile/deductionsForm';
@@ -17,16 +19,17 @@ import { useAccount, useCurrentPeriod, useProfile } from '../../hooks/storeConte
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDateLabels } from '../../hooks/useDateLabels';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useProfileUpdate } from '../../hooks/useProfileUpdate';
+import { useProfileFormCommit } from '../../hooks/useProfileFormCommit';
 import { useLocale } from '../../locales/LocaleContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { planProfileUpdate } from '../../services/records/profileEdits';
 
 export function DeductionsScreen({ route }: ScreenProps<'Deductions'>): ReactElement {
   const { t } = useLocale();
   const { formatDay } = useDateLabels();
   const { readRecords } = useAccount();
   const profile = useProfile();
-  const updateProfile = useProfileUpdate();
+  const commitForm = useProfileFormCommit();
   const periodStart = useCurrentPeriod().start;
   const form = useDeductionsForm(profile);
   const { isDirty } = form.formState;
@@ -37,13 +40,16 @@ export function DeductionsScreen({ route }: ScreenProps<'Deductions'>): ReactEle
     settings: DeductionSettings,
     effectiveFrom: CalendarDate,
   ): Promise<void> {
-    await updateProfile((storedProfile) =>
-      applyDeductionSettings(storedProfile, settings, effectiveFrom),
+    await commitForm(
+      planProfileUpdate((storedProfile) =>
+        applyDeductionSettings(storedProfile, settings, effectiveFrom),
+      ),
     );
     setPendingSettings(null);
     guard.leaveScreen();
   }
 
+  const openScopeDialog = form.handleSubmit((settings) => setPendingSettings(settings));
   const applyAction = useAsyncAction(applySettings);
   const saveAction = useAsyncAction(
     form.handleSubmit(async (settings) => {
@@ -63,6 +69,17 @@ export function DeductionsScreen({ route }: ScreenProps<'Deductions'>): ReactEle
       formError={<DeductionTotalError control={form.control} />}
     >
       <DeductionFields form={form} stub={route.params?.stub} />
+      {profile.effectiveFrom && Boolean(profile.earlierDeductions?.length) && (
+        <ListCard>
+          <ListRow
+            icon="time"
+            tone="goal"
+            title={t('deductions.effectiveSince', { date: formatDay(profile.effectiveFrom) })}
+            subtitle={t('deductions.earlierVersions')}
+            onPress={() => void openScopeDialog()}
+          />
+        </ListCard>
+      )}
       {pendingSettings && (
         <Dialog
           icon="calendar"

@@ -8,19 +8,20 @@ import { FormScreen } from '../../features/forms/FormScreen';
 import { mileageRateInputSchema } from '../../features/profile/ratesForm';
 import { useProfile } from '../../hooks/storeContexts';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useProfileUpdate } from '../../hooks/useProfileUpdate';
+import { useProfileFormCommit } from '../../hooks/useProfileFormCommit';
 import { useLocale } from '../../locales/LocaleContext';
+import { planProfileUpdate } from '../../services/records/profileEdits';
 
 const mileageFormSchema = z.object({ mileageRate: mileageRateInputSchema });
 
 export function MileageRateScreen(): ReactElement {
   const { t } = useLocale();
-  const updateProfile = useProfileUpdate();
+  const commitForm = useProfileFormCommit();
   const form = useSchemaForm(mileageFormSchema, {
     mileageRate: formatMoneyInput(useProfile().mileageRate),
   });
   const formSave = useFormSave(form, (fields) =>
-    updateProfile((profile) => ({ ...profile, ...fields })),
+    commitForm(planProfileUpdate((profile) => ({ ...profile, ...fields }))),
   );
   return (
     <FormScreen title={t('mileage.rate')} {...formSave}>

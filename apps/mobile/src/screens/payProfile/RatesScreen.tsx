@@ -8,9 +8,10 @@ import { RatesFields } from '../../features/profile/RatesFields';
 import { useRatesForm } from '../../features/profile/ratesForm';
 import { useProfile } from '../../hooks/storeContexts';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useProfileUpdate } from '../../hooks/useProfileUpdate';
+import { useProfileFormCommit } from '../../hooks/useProfileFormCommit';
 import { useLocale } from '../../locales/LocaleContext';
 import type { ScreenProps } from '../../navigation/routes';
+import { planProfileUpdate, planRateChange } from '../../services/records/profileEdits';
 import { BackdatedRaiseSheet } from './BackdatedRaiseSheet';
 
 /** The mileage rate has its own screen. */
@@ -21,10 +22,12 @@ function omitMileageRate({ mileageRate, ...hourlyRates }: Rates): HourlyRates {
 export function RatesScreen({ navigation }: ScreenProps<'Rates'>): ReactElement {
   const { t } = useLocale();
   const profile = useProfile();
-  const updateProfile = useProfileUpdate();
+  const commitForm = useProfileFormCommit();
   const form = useRatesForm(profile);
   const formSave = useFormSave(form, (rates) =>
-    updateProfile((storedProfile) => ({ ...storedProfile, ...omitMileageRate(rates) })),
+    commitForm(
+      planProfileUpdate((storedProfile) => ({ ...storedProfile, ...omitMileageRate(rates) })),
+    ),
   );
   const [backdatedRates, setBackdatedRates] = useState<HourlyRates | null>(null);
   const openRaiseSheet = form.handleSubmit((rates) => setBackdatedRates(omitMileageRate(rates)));
@@ -52,6 +55,7 @@ export function RatesScreen({ navigation }: ScreenProps<'Rates'>): ReactElement 
       {backdatedRates && (
         <BackdatedRaiseSheet
           rates={backdatedRates}
+          applyRaise={(startDate) => commitForm(planRateChange(backdatedRates, startDate))}
           onApplied={formSave.guard.leaveScreen}
           onClose={() => setBackdatedRates(null)}
         />

@@ -45,11 +45,12 @@ const stubFormSchema = z.object({
 interface StubFormProps {
   period: DateRange;
   stub?: PayStub;
-  /** Ends an edit of `stub`, saved or abandoned. A new stub's result replaces its form by itself. */
-  onClose?(): void;
+  onSaved(): void;
+  /** Replaces leaving the screen. */
+  onCancel?(): void;
 }
 
-export function StubForm({ period, stub, onClose }: StubFormProps): ReactElement {
+export function StubForm({ period, stub, onSaved, onCancel }: StubFormProps): ReactElement {
   const { t } = useLocale();
   const { formatPeriod } = useDateLabels();
   const { commitEdits } = useAccount();
@@ -63,20 +64,23 @@ export function StubForm({ period, stub, onClose }: StubFormProps): ReactElement
   });
   const { control } = form;
   const { isDirty } = form.formState;
-  const guard = useLeaveGuard(isDirty, onClose);
+  const guard = useLeaveGuard(isDirty, onCancel);
   const saveAction = useAsyncAction(
     form.handleSubmit(async (fields) => {
-      if (stub && !isDirty) return onClose?.();
+      if (stub && !isDirty) return onSaved();
       await commitEdits(({ generateUuid }) => [
-        createPayStubEdit({
-          id: generateUuid(),
-          ...stub,
-          ...fields,
-          periodStart: period.start,
-          periodEnd: period.end,
-        }),
+        {
+          ...createPayStubEdit({
+            id: generateUuid(),
+            ...stub,
+            ...fields,
+            periodStart: period.start,
+            periodEnd: period.end,
+          }),
+          expectedData: stub ? createPayStubEdit(stub).data : null,
+        },
       ]);
-      onClose?.();
+      onSaved();
     }),
   );
 

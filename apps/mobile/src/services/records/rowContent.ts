@@ -20,3 +20,17 @@ export function hasSameData(left: object | null, right: object | null): boolean 
 export function hasSameContent(left: object | null, right: object | null): boolean {
   return hasSameData(omitRowIds(left), omitRowIds(right));
 }
+
+/** Whether `data` replaces a field in which `storedData` has changed since `expectedData`. */
+export function hasOverwrittenChange(
+  expectedData: object | null,
+  storedData: object,
+  data: object | null,
+): boolean {
+  const [expected, stored, updated] = [expectedData, storedData, data].map(
+    (version): Record<string, unknown> => JSON.parse(JSON.stringify(omitRowIds(version) ?? {})),
+  );
+  return Object.keys({ ...stored }).some((field) =>
+    [expected, updated].every((version) => !isDeepEqual(version?.[field], stored?.[field])),
+  );
+}

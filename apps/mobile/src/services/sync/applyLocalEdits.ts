@@ -5,7 +5,7 @@ import { formatRowId } from '../database/rowCodec';
 import type { StoredRow } from '../database/rowRepository';
 import type { Repositories } from '../database/userDatabase';
 import type { PlatformServices } from '../platform/types';
-import { hasSameContent, hasSameData } from '../records/rowContent';
+import { hasOverwrittenChange, hasSameData } from '../records/rowContent';
 import { mergeUnknownFields } from '../records/unknownFields';
 import { calculateUpdatedAt, DEFAULT_VALUE_TIME_MS } from './editTimestamp';
 
@@ -30,7 +30,7 @@ function extendEditHistory(storedRow: StoredRow | undefined): EditHistory {
 
 function isUnseenVersion(storedData: object | null, { data, expectedData }: LocalEdit): boolean {
   if (storedData === null || expectedData === undefined) return false;
-  return !hasSameContent(storedData, expectedData) && !hasSameContent(storedData, data);
+  return hasOverwrittenChange(expectedData, storedData, data);
 }
 
 /**
