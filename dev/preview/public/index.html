@@ -34,6 +34,11 @@
       [tabindex='0']:not(input, textarea):focus-visible {
         outline: 2px solid light-dark(#0058c7, #6cb4ff);
         outline-offset: 2px;
+
+        /* Scroll views and tabs touch the window's edge, which would clip an outer ring. */
+        &:is(div:not([role]), [role='tab']) {
+          outline-offset: -4px;
+        }
       }
 
       #print-frame {
