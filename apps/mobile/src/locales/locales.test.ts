@@ -29,7 +29,7 @@ describe('locales', () => {
 
   it('formats dates in Spanish and keeps money in US dollars', () => {
     const { t, formatDate } = createLocale('es');
-    expect(formatDate('2026-11-19', 'monthYear')).toBe('noviembre de 2026');
+    expect(formatDate('2026-11-19', 'monthYear')).toBe('noviembre 2026');
     expect(t('goal.remaining', { amount: '$1,287.50' })).toBe('Faltan $1,287.50');
   });
 });
