@@ -150,6 +150,22 @@ describe.each([
     expect((await pullPage(await signUp())).changes).toEqual([]);
   });
 
+  test('refuses to replace a version stored after the cursor of the push', async () => {
+    const session = await signUp();
+    const [first, second] = [1, 2].map((timeMs) =>
+      createDayChange({}, new Date(timeMs).toISOString()),
+    );
+    const pushSecond = ({ cursor }) =>
+      sendRequest('POST /sync', { ...session, body: { changes: [second], cursor } });
+    const outdatedPage = await pullPage(session);
+    await pushChanges(session, [first]);
+    await expectStatus(pushSecond(outdatedPage), 409, 'pull_required');
+    const currentPage = await pullPage(session);
+    expect(currentPage.changes).toEqual([first]);
+    await expectStatus(pushSecond(currentPage), 200);
+    expect((await pullPage(session)).changes).toEqual([second]);
+  });
+
   test('limits a batch, and pages in storage order regardless of updatedAt', async () => {
     const session = await signUp();
     const changes = Array.from({ length: 501 }, (_, index) =>

@@ -102,8 +102,11 @@ export function createRoutes(
     },
     'POST /sync'({ body, accessToken }) {
       const { rows } = accounts.requireSession(accessToken).user;
-      const { changes } = parseInput(pushRequestSchema, body);
+      const { changes, cursor } = parseInput(pushRequestSchema, body);
       if (changes.length > MAX_CHANGES_PER_PUSH) throw new RouteError(413, 'batch_too_large');
+      if (cursor && changes.some((change) => rows.replacesUnpulledRow(change, cursor))) {
+        throw new RouteError(409, 'pull_required');
+      }
       const results = changes.map(rows.applyChange);
       return { status: 200, body: { results, serverTime: getServerTime() } };
     },

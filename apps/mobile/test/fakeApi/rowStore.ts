@@ -33,6 +33,12 @@ export function createRowStore() {
     return { status: 'applied' };
   }
 
+  function replacesUnpulledRow(candidate: unknown, cursor: string) {
+    const change = changeSchema.safeParse(candidate).data;
+    const row = change && rows.get(formatRowId(change));
+    return row && row.storedAt > cursor && resolveConflict(row.change, change) === 'incoming';
+  }
+
   function readPage(pageSize: number, since = INITIAL_CURSOR) {
     const laterRows = [...rows.values()].filter(({ storedAt }) => storedAt > since);
     const page = laterRows.slice(0, pageSize);
@@ -44,7 +50,14 @@ export function createRowStore() {
   }
 
   const listChanges = () => [...rows.values()].map(({ change }) => change);
-  return { storeChange, applyChange, readPage, listChanges, clearRows: () => rows.clear() };
+  return {
+    storeChange,
+    applyChange,
+    replacesUnpulledRow,
+    readPage,
+    listChanges,
+    clearRows: () => rows.clear(),
+  };
 }
 
 export type RowStore = ReturnType<typeof createRowStore>;

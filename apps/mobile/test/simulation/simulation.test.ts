@@ -54,7 +54,11 @@ test('the quick seeds cover every step and fault', { timeout: MULTI_SEED_TIMEOUT
 test('detects a cursor taken from updatedAt', { timeout: MULTI_SEED_TIMEOUT_MS }, async () => {
   /** Behaves as a server that selects `updatedAt > since` and returns the greatest as the cursor. */
   const decorateAdapter = (sendRequest) => async (config) => {
-    if (config.method !== 'get') return sendRequest(config);
+    if (config.url !== '/sync') return sendRequest(config);
+    if (config.method === 'post') {
+      const { changes } = JSON.parse(config.data);
+      return sendRequest({ ...config, data: JSON.stringify({ changes }) });
+    }
     const since = config.params.since ?? new Date(0).toISOString();
     const response = await sendRequest({ ...config, params: {} });
     const changes = response.data.changes.filter(({ updatedAt }) => updatedAt > since);

@@ -25,6 +25,24 @@ async function createPairWithDay() {
 }
 
 describe('a notice', () => {
+  test('keeps a version that was stored between the pull and the push', async () => {
+    const { api, first, second } = await createPairWithDay();
+    const deferredPull = api.deferNextResponse('GET /sync');
+    first.enterForeground();
+    const deliverResponse = await deferredPull;
+    await second.saveDay({ regHours: 4 });
+    await second.syncNow();
+    api.clock.advanceTime(1000);
+    await first.saveDay({ regHours: 12 });
+    deliverResponse();
+    await flushPromises();
+    expect(first.getSyncState()).toMatchObject({
+      status: 'idle',
+      pendingCount: 0,
+      conflicts: [{ origin: 'remote', data: { regHours: 4 }, currentData: { regHours: 12 } }],
+    });
+  });
+
   test.each(['local', 'remote'])('keeps a losing %s version and restores it', async (origin) => {
     const pair = await createPairWithDay();
     const { first, second } = pair;

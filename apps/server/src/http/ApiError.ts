@@ -12,6 +12,7 @@ const ERROR_RESPONSES: Record<ResponseErrorCode, [statusCode: number, defaultMes
   account_deleted: [401, 'The account has been deleted.'],
   not_found: [404, 'No route matches the method and path.'],
   email_taken: [409, 'An account with this e-mail address exists.'],
+  pull_required: [409, 'A change would replace a version stored after cursor.'],
   payload_too_large: [413, 'The request body exceeds the limit of the route.'],
   batch_too_large: [413, `changes must hold at most ${MAX_CHANGES_PER_PUSH} elements.`],
   too_many_requests: [429, 'The rate limit is exceeded; retry after Retry-After seconds.'],

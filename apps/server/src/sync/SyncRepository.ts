@@ -1,8 +1,9 @@
 import type { ChangeEnvelope, PullResponse, PushResult } from '@kilowage/core';
 import type { Session } from '../auth/SessionRepository';
 import { runTransaction, type Database } from '../database/connection';
+import { ApiError } from '../http/ApiError';
 import { MAX_CHANGES_PER_PAGE } from '../limits';
-import { resolveBatch } from './resolveBatch';
+import { getRowIdentity, resolveBatch } from './resolveBatch';
 import {
   lockUser,
   preparePageQuery,
@@ -29,6 +30,20 @@ function toChange({ entity, key, updatedAt, changeId, data }: SyncRow): ChangeEn
   };
 }
 
+/** A client keeps the loser of a conflict, so it must have seen each version that it replaces. */
+function assertReplacedRowsPulled(
+  storedRows: SyncRow[],
+  winningChanges: ChangeEnvelope[],
+  cursor: string,
+): void {
+  const unpulledRows = new Set(
+    storedRows.filter(({ storedAt }) => storedAt.toISOString() > cursor).map(getRowIdentity),
+  );
+  if (winningChanges.some((change) => unpulledRows.has(getRowIdentity(change)))) {
+    throw new ApiError('pull_required');
+  }
+}
+
 /** Each method returns undefined when `session` is revoked. */
 export class SyncRepository {
   private readonly pageQuery: PageQuery;
@@ -49,12 +64,17 @@ export class SyncRepository {
   }
 
   /** Resolves only after the commit, so an `applied` result is durable. */
-  applyBatch(session: Session, batch: ChangeValidation[]): Promise<PushResult[] | undefined> {
+  applyBatch(
+    session: Session,
+    batch: ChangeValidation[],
+    cursor?: string | null,
+  ): Promise<PushResult[] | undefined> {
     const validChanges = batch.flatMap((item) => (item.status === 'valid' ? item.change : []));
     return runTransaction(this.database, async (transaction) => {
       if (!(await lockUser(transaction, session))) return undefined;
       const storedRows = await selectMatchingRows(transaction, session.userId, validChanges);
       const { results, winningChanges } = resolveBatch(storedRows.map(toChange), batch);
+      if (cursor) assertReplacedRowsPulled(storedRows, winningChanges, cursor);
       if (winningChanges.length > 0) await upsertRows(transaction, session.userId, winningChanges);
       return results;
     });

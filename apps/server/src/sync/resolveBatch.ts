@@ -8,7 +8,7 @@ interface BatchResolution {
   winningChanges: ChangeEnvelope[];
 }
 
-function getRowIdentity({ entity, key }: ChangeEnvelope): string {
+export function getRowIdentity({ entity, key }: Pick<ChangeEnvelope, 'entity' | 'key'>): string {
   return `${entity}:${key}`;
 }
 

@@ -46,9 +46,13 @@ export function registerSyncRoutes(scope: RouteScope, services: Services): void 
       },
     },
     async (request) => {
-      const { changes } = request.body;
+      const { changes, cursor } = request.body;
       if (changes.length > MAX_CHANGES_PER_PUSH) throw new ApiError('batch_too_large');
-      const results = await syncRepository.applyBatch(request.session, changes.map(validateChange));
+      const results = await syncRepository.applyBatch(
+        request.session,
+        changes.map(validateChange),
+        cursor,
+      );
       if (!results) return authenticator.rejectToken(request);
       return { results, serverTime: new Date().toISOString() };
     },

@@ -9,6 +9,7 @@ export type ApiErrorCode =
   | 'account_deleted'
   | 'not_found'
   | 'email_taken'
+  | 'pull_required'
   | 'payload_too_large'
   | 'batch_too_large'
   | 'too_many_requests'

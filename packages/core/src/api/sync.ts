@@ -14,7 +14,11 @@ export const pullResponseSchema = z.object({
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 
 /** Each element is validated alone with `changeSchema`, so one invalid change blocks no other. */
-export const pushRequestSchema = z.object({ changes: z.array(z.unknown()) });
+export const pushRequestSchema = z.object({
+  changes: z.array(z.unknown()),
+  /** The batch is refused with `pull_required` if it would replace a version stored after this. */
+  cursor: timestampSchema.nullish(),
+});
 
 const pushResultSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('applied') }),

@@ -54,6 +54,7 @@ export const general = {
     offline: 'No network. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
     server: "The server isn't working right now. Try again in a moment.",
+    outdated: 'Another phone just changed the same record. Syncing again in a moment.',
     rateLimited: {
       one: 'Too many attempts. Try again in a minute.',
       other: 'Too many attempts. Try again in %{count} minutes.',

@@ -55,6 +55,8 @@ export const general: typeof english = {
     offline: 'Sin red. Revisa tu conexión e intenta de nuevo.',
     timeout: 'El servidor tardó demasiado en responder. Intenta de nuevo.',
     server: 'El servidor no funciona por ahora. Intenta de nuevo en un momento.',
+    outdated:
+      'Otro teléfono acaba de cambiar el mismo registro. Se sincronizará de nuevo en un momento.',
     rateLimited: {
       one: 'Demasiados intentos. Intenta de nuevo en un minuto.',
       other: 'Demasiados intentos. Intenta de nuevo en %{count} minutos.',

@@ -14,7 +14,7 @@ import { expectNoContent, parseResponse } from './httpClient';
 /** The routes of one signed-in user. Each rejects with an `ApiError`. */
 export interface AccountApi {
   pullChanges(cursor: string | null): Promise<PullResponse>;
-  pushChanges(changes: readonly ChangeEnvelope[]): Promise<PushResponse>;
+  pushChanges(changes: readonly ChangeEnvelope[], cursor: string | null): Promise<PushResponse>;
   changePassword(request: PasswordChangeRequest): Promise<void>;
   createRecoveryCode(password: string): Promise<{ recoveryCode: string }>;
   logOut(): Promise<void>;
@@ -26,10 +26,10 @@ export function createAccountApi(config: HttpConfig, session: ApiSession): Accou
   return {
     pullChanges: (since) =>
       parseResponse(pullResponseSchema, http.get('/sync', { params: { since } })),
-    pushChanges: (changes) =>
+    pushChanges: (changes, cursor) =>
       parseResponse(
         pushResponseSchema.refine(({ results }) => results.length === changes.length),
-        http.post('/sync', { changes }),
+        http.post('/sync', { changes, cursor }),
       ),
     changePassword: (request) => expectNoContent(http.post('/auth/password', request)),
     createRecoveryCode: (password) =>

@@ -2,7 +2,7 @@ import { apiErrorSchema, type ApiErrorCode } from '@kilowage/core';
 import { AxiosError, isAxiosError } from 'axios';
 
 export type ApiFailure =
-  | { kind: 'offline' | 'timeout' | 'server'; isRetryable: true }
+  | { kind: 'offline' | 'timeout' | 'server' | 'outdated'; isRetryable: true }
   | { kind: 'rateLimited'; isRetryable: true; retryAfterMs: number }
   | { kind: 'refused'; isRetryable: false; code: string };
 
@@ -28,6 +28,7 @@ function classifyFailure({ response, code }: AxiosError): ApiFailure {
     return { kind: 'refused', isRetryable: false, code: 'payload_too_large' };
   // A 4xx without the API's error body comes from a proxy or a captive portal.
   const body = apiErrorSchema.safeParse(response.data);
+  if (body.data?.code === 'pull_required') return { kind: 'outdated', isRetryable: true };
   return body.success && response.status < 500
     ? { kind: 'refused', isRetryable: false, code: body.data.code }
     : { kind: 'server', isRetryable: true };

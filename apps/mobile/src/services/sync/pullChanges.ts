@@ -1,6 +1,10 @@
 import { applyRemoteChanges } from './applyRemoteChanges';
 import type { SyncContext } from './syncContext';
 
+export async function readCursor(database: SyncContext['database']): Promise<string | null> {
+  return (await database.read(({ account }) => account.findAccount()))?.cursor ?? null;
+}
+
 /** Downloads every page after the cursor. A page and its cursor commit together. */
 export async function pullChanges({
   api,
@@ -8,7 +12,7 @@ export async function pullChanges({
   clock,
   onProgress,
 }: SyncContext): Promise<void> {
-  let cursor = (await database.read(({ account }) => account.findAccount()))?.cursor ?? null;
+  let cursor = await readCursor(database);
   let hasMore = true;
   while (hasMore) {
     const page = await api.pullChanges(cursor);

@@ -4,6 +4,7 @@ import type { RejectedChange } from '../database/changeQueue';
 import { formatRowId, type RowKey } from '../database/rowCodec';
 import type { Repositories } from '../database/userDatabase';
 import { applyRemoteChanges } from './applyRemoteChanges';
+import { readCursor } from './pullChanges';
 import type { SyncContext } from './syncContext';
 
 /** A batch above this size that times out is split, so that a slow uplink still makes progress. */
@@ -37,7 +38,7 @@ async function applyPushResults(
 async function pushBatch(context: SyncContext, changes: readonly ChangeEnvelope[]): Promise<void> {
   let results: PushResult[];
   try {
-    ({ results } = await context.api.pushChanges(changes));
+    ({ results } = await context.api.pushChanges(changes, await readCursor(context.database)));
   } catch (error) {
     const isTooLarge = hasErrorCode(error, 'payload_too_large');
     const isTimeout = error instanceof ApiError && error.failure.kind === 'timeout';

@@ -71,6 +71,12 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
     }
   }
 
+  /** Another client wrote between the pull and the push. A second occurrence gets the backoff. */
+  function repeatIfOutdated(error: unknown): Promise<void> {
+    const isOutdated = error instanceof ApiError && error.failure.kind === 'outdated';
+    return isOutdated ? transferChanges() : Promise.reject(error);
+  }
+
   function handleFailure(error: unknown): void {
     if (signal.aborted) return;
     if (isConnected === false) return reportActivity(OFFLINE_ACTIVITY);
@@ -88,10 +94,14 @@ export function startSyncEngine(options: SyncEngineOptions): SyncEngine {
   async function runOnce(): Promise<void> {
     cancelRetry?.();
     if (isConnected === false) return reportActivity(OFFLINE_ACTIVITY);
-    await transferChanges().then(() => {
-      failureCount = 0;
-      reportActivity(isConnected === false ? OFFLINE_ACTIVITY : { status: 'idle', failure: null });
-    }, handleFailure);
+    await transferChanges()
+      .catch(repeatIfOutdated)
+      .then(() => {
+        failureCount = 0;
+        reportActivity(
+          isConnected === false ? OFFLINE_ACTIVITY : { status: 'idle', failure: null },
+        );
+      }, handleFailure);
   }
 
   async function runLoop(): Promise<void> {
