@@ -30,6 +30,8 @@ export async function servePreview(
       serveStaticFile(request, response);
     }
   });
+  // Closing an idle connection races with a client that is reusing it.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

@@ -16,14 +16,12 @@ export function ChangePasswordScreen(): ReactElement {
   const showToast = useShowToast();
   const form = useSchemaForm(passwordChangeRequestSchema, { currentPassword: '', newPassword: '' });
   const formSave = useFormSave(form, async (request) => {
-    await api
-      .changePassword(request)
-      .catch(
-        createRefusalHandler(form.setError, {
-          invalid_credentials: 'currentPassword',
-          common_password: 'newPassword',
-        }),
-      );
+    await api.changePassword(request).catch(
+      createRefusalHandler(form.setError, {
+        invalid_credentials: 'currentPassword',
+        common_password: 'newPassword',
+      }),
+    );
     showToast({ message: t('account.passwordChanged') });
   });
   return (
