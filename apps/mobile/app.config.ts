@@ -77,6 +77,7 @@ const config: ExpoConfig = {
       'android.permission.USE_FINGERPRINT',
     ],
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     // Its backup rules also cover device-to-device transfer, which ignores `allowBackup`.

@@ -8,6 +8,11 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+function createTransform(callerOptions) {
+  const caller = { name: 'metro', bundler: 'jest', ...callerOptions };
+  return ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+}
+
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
@@ -20,10 +25,8 @@ function createProject(platform) {
       '<rootDir>/test/setup/consoleGuard.ts',
     ],
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
-      ],
+      'node_modules.*\\.[jt]sx?$': createTransform({ platform }),
+      '\\.[jt]sx?$': createTransform({ platform, supportsReactCompiler: true }),
     },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, memo, type ReactElement } from 'react';
+import { createContext, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
@@ -10,8 +10,6 @@ const TINTED_BORDER_WIDTH = 1.5;
 
 /** A second tint over a card's gradient would take text below a contrast of 4.5:1. */
 export const IsOnTintedCardContext = createContext(false);
-
-const MemoizedGradient = memo(LinearGradient);
 
 export interface CardProps extends Pick<
   ViewProps,
@@ -59,7 +57,7 @@ export function Card({
   const content = (
     <IsOnTintedCardContext value={tone !== undefined}>
       {colors && (
-        <MemoizedGradient {...DIAGONAL_GRADIENT} colors={colors.gradient} style={styles.gradient} />
+        <LinearGradient {...DIAGONAL_GRADIENT} colors={colors.gradient} style={styles.gradient} />
       )}
       {children}
     </IsOnTintedCardContext>

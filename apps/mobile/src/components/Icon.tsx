@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
 
@@ -13,12 +13,7 @@ interface IconProps {
   color?: string;
 }
 
-export const Icon = memo(function Icon({
-  name,
-  size = 20,
-  tone = 'neutral',
-  color,
-}: IconProps): ReactElement {
+export function Icon({ name, size = 20, tone = 'neutral', color }: IconProps): ReactElement {
   const { tones } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? tones[tone].text} />;
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/ThemeContext';
 import { TOUCH_TARGET_SIZE } from '../theme/tokens';
@@ -11,11 +11,7 @@ interface IconBadgeProps {
   size?: number;
 }
 
-export const IconBadge = memo(function IconBadge({
-  icon,
-  tone,
-  size = TOUCH_TARGET_SIZE,
-}: IconBadgeProps): ReactElement {
+export function IconBadge({ icon, tone, size = TOUCH_TARGET_SIZE }: IconBadgeProps): ReactElement {
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <Column
@@ -26,4 +22,4 @@ export const IconBadge = memo(function IconBadge({
       <Icon name={icon} tone={tone} size={size / 2} />
     </Column>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   PixelRatio,
   Platform,
@@ -36,7 +36,7 @@ function limitLineHeight(lineHeight: number, maxFontScale: number): number {
   return lineHeight * Math.min(1, maxFontScale / PixelRatio.getFontScale());
 }
 
-export const Text = memo(function Text({
+export function Text({
   variant = 'body',
   tone,
   color,
@@ -69,4 +69,4 @@ export const Text = memo(function Text({
       ]}
     />
   );
-});
+}

@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useNavigation, type EventArg, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDiscardPrompt, type DiscardPrompt } from '../components/useDiscardPrompt';
 
 export interface LeaveGuard extends DiscardPrompt {
@@ -16,11 +16,18 @@ export function useLeaveGuard(isDirty: boolean, closeForm?: () => void): LeaveGu
   const prompt = useDiscardPrompt(isDirty);
   const isLeavingRef = useRef(false);
 
-  usePreventRemove(isDirty || closeForm !== undefined, ({ data }) => {
-    const dispatchAction = (): void => navigation.dispatch(data.action);
-    if (isLeavingRef.current) dispatchAction();
-    else prompt.confirmDiscard(closeForm ?? dispatchAction);
-  });
+  // usePreventRemove would update every navigator's context whenever isDirty changes.
+  const interceptRemoval = useEffectEvent(
+    (event: EventArg<'beforeRemove', true, { action: NavigationAction }>) => {
+      if (isLeavingRef.current || !(isDirty || closeForm)) return;
+      event.preventDefault();
+      prompt.confirmDiscard(closeForm ?? (() => navigation.dispatch(event.data.action)));
+    },
+  );
+  useEffect(
+    () => navigation.addListener('beforeRemove', (event) => interceptRemoval(event)),
+    [navigation],
+  );
 
   return {
     ...prompt,

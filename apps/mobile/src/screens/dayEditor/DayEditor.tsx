@@ -1,5 +1,5 @@
 import { HOUR_KINDS } from '@kilowage/core';
-import { memo, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { FormTextField } from '../../components/form/FormTextField';
 import { Screen } from '../../components/Screen';
@@ -15,11 +15,7 @@ import { PayPreviewFooter } from './PayPreviewFooter';
 import { RateSetChips } from './RateSetChips';
 import { useDayEditor, type EditorTarget } from './useDayEditor';
 
-export const DayEditor = memo(function DayEditor({
-  initialTarget,
-}: {
-  initialTarget: EditorTarget;
-}): ReactElement {
+export function DayEditor({ initialTarget }: { initialTarget: EditorTarget }): ReactElement {
   const { t } = useLocale();
   const guardRef = useRef<DayFormGuardHandle>(null);
   const editor = useDayEditor(initialTarget, guardRef);
@@ -55,4 +51,4 @@ export const DayEditor = memo(function DayEditor({
       <DayFormGuard ref={guardRef} control={control} />
     </Screen>
   );
-});
+}

@@ -37,9 +37,12 @@ export function HoursCard({
   kind,
 }: Pick<DayForm, 'control'> & { kind: HourKind }): ReactElement {
   const { t } = useLocale();
-  const { error, ...input } = useFieldInput({ control, name: `${kind}Hours` });
+  const { error, ref, value, onChangeText, onBlur } = useFieldInput({
+    control,
+    name: `${kind}Hours`,
+  });
   const rates = useWatch({ control, name: 'rateSnapshot' });
-  const hours = tryParseDecimalInput(input.value, 'hours');
+  const hours = tryParseDecimalInput(value, 'hours');
   const kindName = t(`hourKinds.${kind}`);
   return (
     <Card
@@ -64,7 +67,10 @@ export function HoursCard({
           </Text>
         </Column>
         <Stepper
-          {...input}
+          ref={ref}
+          value={value}
+          onChangeText={onChangeText}
+          onBlur={onBlur}
           kind="hours"
           tone={kind}
           label={t('common.kindHours', { kind: kindName })}
@@ -78,7 +84,7 @@ export function HoursCard({
           label={t('common.presets')}
           options={REGULAR_PRESETS}
           value={hours}
-          onChange={input.onChangeText}
+          onChange={onChangeText}
         />
       )}
     </Card>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { Text } from '../../components/Text';
 import { FormScreen } from '../../features/forms/FormScreen';
 import { RatesFields } from '../../features/profile/RatesFields';
@@ -14,7 +15,7 @@ export function RateRequiredForm(): ReactElement {
   const { t } = useLocale();
   const updateProfile = useProfileUpdate();
   const form = useRatesForm(useProfile());
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const guard = useLeaveGuard(useFormState({ control: form.control }).isDirty);
   const saveAction = useAsyncAction(
     form.handleSubmit((rates) => updateProfile((profile) => ({ ...profile, ...rates }))),
   );

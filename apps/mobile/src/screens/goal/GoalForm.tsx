@@ -7,7 +7,7 @@ import {
   type GoalType,
 } from '@kilowage/core';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Caption } from '../../components/Caption';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -70,7 +70,7 @@ export function GoalForm({
     [initialType]: initialType === 'gross' ? formatMoneyInput(initialTarget) : initialTarget,
   });
   const { control } = form;
-  const { isDirty } = form.formState;
+  const { isDirty } = useFormState({ control });
   const guard = useLeaveGuard(isDirty);
   const values = useWatch({ control });
   const { type = initialType } = values;

@@ -1,5 +1,5 @@
 import { formatCurrency, getYear, type PeriodSummary, type YearSummary } from '@kilowage/core';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { Caption } from '../../components/Caption';
@@ -21,7 +21,7 @@ import {
 const DATE_LABEL_WIDTH = 64;
 const LABEL_HEIGHT = 20;
 
-export const GrossChart = memo(function GrossChart({
+export function GrossChart({
   periods,
   averageGross,
 }: Pick<YearSummary, 'periods' | 'averageGross'>): ReactElement {
@@ -150,7 +150,7 @@ export const GrossChart = memo(function GrossChart({
       </Row>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   plot: { marginTop: 6 },

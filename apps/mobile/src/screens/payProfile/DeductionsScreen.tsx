@@ -6,6 +6,7 @@ import {
   type DeductionSettings,
 } from '@kilowage/core';
 import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ErrorText } from '../../components/ErrorText';
@@ -32,7 +33,7 @@ export function DeductionsScreen({ route }: ScreenProps<'Deductions'>): ReactEle
   const commitForm = useProfileFormCommit();
   const periodStart = useCurrentPeriod().start;
   const form = useDeductionsForm(profile);
-  const { isDirty } = form.formState;
+  const { isDirty } = useFormState({ control: form.control });
   const guard = useLeaveGuard(isDirty);
   const [pendingSettings, setPendingSettings] = useState<DeductionSettings | null>(null);
 

@@ -6,6 +6,7 @@ import {
   type PayStub,
 } from '@kilowage/core';
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { Caption } from '../../components/Caption';
 import { Card } from '../../components/Card';
@@ -63,7 +64,7 @@ export function StubForm({ period, stub, onSaved, onCancel }: StubFormProps): Re
     netPay: formatMoneyInput(stub?.netPay),
   });
   const { control } = form;
-  const { isDirty } = form.formState;
+  const { isDirty } = useFormState({ control });
   const guard = useLeaveGuard(isDirty, onCancel);
   const saveAction = useAsyncAction(
     form.handleSubmit(async (fields) => {
