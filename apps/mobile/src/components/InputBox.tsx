@@ -61,7 +61,7 @@ export function InputBox({
         },
       ]}
     >
-      {prefix !== undefined && (
+      {prefix !== undefined && !props.value?.startsWith(prefix) && (
         <Text aria-hidden isCompact tone="neutral" style={styles.prefix}>
           {prefix}
         </Text>
