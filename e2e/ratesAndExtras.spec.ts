@@ -142,6 +142,22 @@ test('a tax change applies from this period on, or to all history', async ({ sta
   }
 });
 
+test('the current taxes can be extended to all history later', async ({ startApp }) => {
+  const { settings, history } = await startApp([createProfileRow(), createDayRow('2026-11-12')]);
+  const scopeDialog = settings.getDialog('When does this start?');
+  await settings.openScreen('Taxes and dues');
+  await settings.fillFields({ State: '10' });
+  await settings.tapButton('Save');
+  await scopeDialog.closeWithButton('From this pay period on');
+
+  await settings.openScreen('Taxes and dues');
+  await settings.tapRow('In effect since Mon, Nov 16');
+  await scopeDialog.closeWithButton('All my history');
+
+  await history.openTab('History');
+  await history.yearCard.expectText('Est. take-home $360.00');
+});
+
 test('a pay stub gives the withholding percentages', async ({ startApp }) => {
   const { settings } = await startApp([createProfileRow()]);
   const sheet = settings.getDialog('From a pay stub');

@@ -119,6 +119,20 @@ test('a profile form merges a pulled change to other fields without a conflict',
   expect(await listConflicts(device)).toEqual([]);
 });
 
+test.each(FORMS)(
+  'a $formName form keeps its input when a reload fails',
+  async ({ fieldLabel, ...form }) => {
+    const device = await pullIntoOpenForm(form);
+    await enterText(fieldLabel, '9');
+
+    device.failStatements(/key BETWEEN/);
+    pushRemoteEdit(device, createDayEdit(createDay({ date: '2026-11-17' })));
+    await runAndFlush(device.enterForeground);
+
+    expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('9');
+  },
+);
+
 test('an edit of a saved day is written when Save precedes the next render', async () => {
   await renderApp(await createOnboardedDevice({ days: [{}] }));
   await pressControl(/^Thu, Nov 19/);
